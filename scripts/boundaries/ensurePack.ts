@@ -1,0 +1,99 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {projectPath, sha256, writeAtomically} from '../lib/files';
+import {encodePack} from './encodePack';
+import {findSource, type SourceOptions} from './findSource';
+import {parseSource} from './parseSource';
+import {standInDongs} from './standIn';
+
+export type PackOptions = SourceOptions & {
+  packFile: string;
+  mayStandIn: boolean;
+};
+
+/** What a pack was built from. `source` is null for the stand-in. */
+type Stamp = {builder: string; source: string | null; pack: string};
+
+const HOW_TO_GET_DATA =
+  'To get the real ones, run "npm run boundaries" online with EXPO_OFFLINE unset, or set BOUNDARY_SOURCE to the GeoJSON file.';
+
+/** Builds the pack if it is stale. A failure leaves the last good pack in place. */
+export async function ensurePack(options: PackOptions): Promise<void> {
+  const {packFile, log} = options;
+  const sourceFile = await findSource(options);
+  const source = sourceFile && fingerprint(sourceFile);
+  const builder = builderFingerprint();
+  const stamp = readStamp(packFile);
+
+  // With no source at hand, a real pack is still better than the stand-in.
+  const isFresh =
+    stamp?.builder === builder && (!source || stamp.source === source);
+  const isStandIn = !(isFresh ? stamp.source : source);
+  if (isStandIn) {
+    if (!options.mayStandIn) {
+      throw new Error(
+        `A production build cannot use the stand-in boundaries. ${HOW_TO_GET_DATA}`,
+      );
+    }
+    log(`Using STAND-IN boundaries, a made-up grid. ${HOW_TO_GET_DATA}`);
+  }
+  if (isFresh) return;
+
+  log(`Building the boundary pack from ${sourceFile ?? 'the stand-in grid'}`);
+  const pack = sourceFile ? packFromFile(sourceFile) : standInPack();
+  writeAtomically(packFile, pack);
+  writeAtomically(
+    stampFile(packFile),
+    JSON.stringify({builder, source, pack: sha256(pack)} satisfies Stamp),
+  );
+}
+
+export function standInPack(): Uint8Array {
+  return encodePack(standInDongs(), {
+    version: 'stand-in',
+    edition: 'stand-in',
+    isStandIn: true,
+  });
+}
+
+function packFromFile(file: string): Uint8Array {
+  const bytes = fs.readFileSync(file);
+  const edition = sha256(bytes).slice(0, 16);
+  const date = /(20\d\d)-?(\d\d)-?(\d\d)/.exec(path.basename(file));
+  try {
+    return encodePack(parseSource(bytes), {
+      version: date ? date.slice(1).join('-') : edition,
+      edition,
+      isStandIn: false,
+    });
+  } catch (cause) {
+    throw new Error(`Refusing ${file}: ${(cause as Error).message}`, {cause});
+  }
+}
+
+const stampFile = (packFile: string) => `${packFile}.json`;
+
+function readStamp(packFile: string): Stamp | null {
+  if (![packFile, stampFile(packFile)].every(fs.existsSync)) return null;
+  const stamp = JSON.parse(
+    fs.readFileSync(stampFile(packFile), 'utf8'),
+  ) as Stamp;
+  return stamp.pack === sha256(fs.readFileSync(packFile)) ? stamp : null;
+}
+
+function fingerprint(file: string): string {
+  const {size, mtimeMs} = fs.statSync(file);
+  return `${file} ${size} ${mtimeMs}`;
+}
+
+function builderFingerprint(): string {
+  const files = [
+    'src/core/boundaries/format.ts',
+    ...['encodePack', 'ensurePack', 'parseSource', 'standIn', 'topology'].map(
+      name => `scripts/boundaries/${name}.ts`,
+    ),
+  ];
+  return sha256(
+    Buffer.concat(files.map(file => fs.readFileSync(projectPath(file)))),
+  );
+}

@@ -1,0 +1,127 @@
+import {PbfReader} from 'pbf';
+import type {LonLat} from '../geo';
+import {readAreas, type Areas} from './areas';
+import {PACK_SIGNATURE, readList, readTable, UNITS_PER_DEGREE} from './format';
+import {createLookup} from './lookup';
+
+type Division = {
+  /** Its number in the matching level of `Boundaries.areas`. */
+  area: number;
+  code: string;
+  name: string;
+  /** A point well inside it, which a true centroid is not always. */
+  centre: LonLat;
+};
+
+/** A sido: a province or metropolitan city. */
+export type Province = Division & {dongCount: number};
+/** A sigungu: a city, county or district. */
+export type District = Division & {dongCount: number; province: Province};
+export type Dong = Division & {district: District};
+
+export type Level = 'dong' | 'district' | 'province';
+
+export type Boundaries = {
+  /** The edition's date, as shown to people. */
+  version: string;
+  /** Differs whenever the source's content does. */
+  edition: string;
+  isStandIn: boolean;
+  dongCount: number;
+  provinces: Province[];
+  districts: District[];
+  /** Dongs are at the source's full detail; the other two are simplified. */
+  areas: Record<Level, Areas>;
+  dong(area: number): Dong;
+  dongByCode(code: string): Dong | undefined;
+  dongAt(lon: number, lat: number): Dong | null;
+  /** True on Korean land and on the water within about 10 km of it. */
+  isNearKorea(lon: number, lat: number): boolean;
+};
+
+const COASTAL_WATERS_DEGREES = 0.1;
+
+/** Opens a pack. Dongs and shapes are decoded only when they are asked for. */
+export function openBoundaries(bytes: Uint8Array): Boundaries {
+  const reader = new PbfReader(bytes);
+  if (reader.readString() !== PACK_SIGNATURE) {
+    throw new Error('The bundled boundary pack is damaged.');
+  }
+  const version = reader.readString();
+  const edition = reader.readString();
+  const isStandIn = reader.readBoolean();
+
+  function readDivision(area: number): Division {
+    return {
+      area,
+      code: reader.readString(),
+      name: reader.readString(),
+      centre: [
+        reader.readSVarint() / UNITS_PER_DEGREE,
+        reader.readSVarint() / UNITS_PER_DEGREE,
+      ],
+    };
+  }
+
+  const provinces = readList(reader, area =>
+    Object.assign(readDivision(area), {dongCount: reader.readVarint()}),
+  );
+  const districts = readList(reader, area =>
+    Object.assign(readDivision(area), {
+      dongCount: reader.readVarint(),
+      province: provinces[reader.readVarint()]!,
+    }),
+  );
+  const dongTable = readTable(reader);
+  const areas = {
+    dong: readAreas(reader),
+    district: readAreas(reader),
+    province: readAreas(reader),
+  };
+
+  const dongs = new Array<Dong | undefined>(dongTable.length);
+  function readDong(area: number): Dong {
+    dongTable.seek(area);
+    return Object.assign(readDivision(area), {
+      district: districts[reader.readVarint()]!,
+    });
+  }
+  const dong = (area: number) => (dongs[area] ??= readDong(area));
+
+  let areaByCode: Map<string, number> | undefined;
+  function indexCodes() {
+    const index = new Map<string, number>();
+    for (let area = 0; area < dongTable.length; area++) {
+      index.set(dongTable.seek(area).readString(), area);
+    }
+    return index;
+  }
+
+  const areaAt = createLookup(areas.dong);
+
+  return {
+    version,
+    edition,
+    isStandIn,
+    dongCount: dongTable.length,
+    provinces,
+    districts,
+    areas,
+    dong,
+    dongByCode(code) {
+      const area = (areaByCode ??= indexCodes()).get(code);
+      return area === undefined ? undefined : dong(area);
+    },
+    dongAt(lon, lat) {
+      const area = areaAt(lon, lat);
+      return area < 0 ? null : (dongs[area] ?? dong(area));
+    },
+    isNearKorea(lon, lat) {
+      const reach = COASTAL_WATERS_DEGREES;
+      return (
+        areas.dong.search([lon - reach, lat - reach, lon + reach, lat + reach])
+          .length > 0
+      );
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import {distance} from '@turf/distance';
+
+export type LonLat = [lon: number, lat: number];
+export type Box = [west: number, south: number, east: number, north: number];
+export type Place = {lon: number; lat: number};
+
+/** Haversine distance. */
+export function metresBetween(a: Place, b: Place): number {
+  return distance([a.lon, a.lat], [b.lon, b.lat], {units: 'meters'});
+}
+
+export function boxAround(positions: Iterable<LonLat>): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of positions) {
+    if (lon < box[0]) box[0] = lon;
+    if (lat < box[1]) box[1] = lat;
+    if (lon > box[2]) box[2] = lon;
+    if (lat > box[3]) box[3] = lat;
+  }
+  return box;
+}
+
+export function boxContains(outer: Box, inner: Box): boolean {
+  return (
+    outer[0] <= inner[0] &&
+    outer[1] <= inner[1] &&
+    outer[2] >= inner[2] &&
+    outer[3] >= inner[3]
+  );
+}

@@ -1,0 +1,113 @@
+import type {Boundaries, District, Province} from '../boundaries/pack';
+import type {Sql} from '../storage/database';
+
+const DONG_MILESTONES = [10, 50, 100, 200, 500];
+const DISTANCE_MILESTONES_KM = [10, 50, 100];
+const STREAK_DAYS = 7;
+
+export type Badge =
+  | {kind: 'dongs' | 'distance' | 'streak'; goal: number}
+  | {kind: 'province'; place: Province}
+  | {kind: 'half' | 'complete'; place: District};
+
+export const badgeId = (badge: Badge) =>
+  `${badge.kind}:${'goal' in badge ? badge.goal : badge.place.code}`;
+
+export const MILESTONE_BADGES: Badge[] = [
+  ...DONG_MILESTONES.map((goal): Badge => ({kind: 'dongs', goal})),
+  ...DISTANCE_MILESTONES_KM.map((goal): Badge => ({kind: 'distance', goal})),
+  {kind: 'streak', goal: STREAK_DAYS},
+];
+
+export function provinceBadges(boundaries: Boundaries, province: Province) {
+  return [
+    {kind: 'province', place: province} as Badge,
+    ...boundaries.districts
+      .filter(district => district.province === province)
+      .flatMap((place): Badge[] => [
+        {kind: 'half', place},
+        {kind: 'complete', place},
+      ]),
+  ];
+}
+
+/** When each earned badge was earned, by id. */
+export async function readAwards(sql: Sql): Promise<Record<string, number>> {
+  const rows = await sql.query<{id: string; earned_at: number}>(
+    'SELECT * FROM badges',
+  );
+  return Object.fromEntries(rows.map(row => [row.id, row.earned_at]));
+}
+
+type Award = (badge: Badge, at: number) => void;
+
+/**
+ * Replaces the awards with those that the ended walks earn. Each is dated at
+ * the end of the walk that met it.
+ */
+export async function evaluateBadges(sql: Sql, boundaries: Boundaries) {
+  const awards: Record<string, number> = {};
+  const award: Award = (badge, at) => (awards[badgeId(badge)] ??= at);
+
+  await awardForPlaces(sql, boundaries, award);
+  await awardForDistance(sql, award);
+  await awardForStreak(sql, award);
+
+  await sql.query('DELETE FROM badges');
+  await sql.query(
+    'INSERT INTO badges SELECT key, value FROM json_each(?)',
+    JSON.stringify(awards),
+  );
+}
+
+async function awardForPlaces(sql: Sql, boundaries: Boundaries, award: Award) {
+  const visits = await sql.query<{dong: string; at: number}>(
+    `SELECT dong, ended_at AS at FROM visits JOIN walks ON key = walk
+     WHERE state = 'ended' ORDER BY walk`,
+  );
+  for (const goal of DONG_MILESTONES) {
+    const visit = visits[goal - 1];
+    if (visit) award({kind: 'dongs', goal}, visit.at);
+  }
+
+  const counts = new Map<District, number>();
+  for (const {dong, at} of visits) {
+    const place = boundaries.dongByCode(dong)?.district;
+    if (!place) continue;
+    const count = (counts.get(place) ?? 0) + 1;
+    counts.set(place, count);
+    if (count === 1) award({kind: 'province', place: place.province}, at);
+    if (count * 2 > place.dongCount) award({kind: 'half', place}, at);
+    if (count === place.dongCount) award({kind: 'complete', place}, at);
+  }
+}
+
+async function awardForDistance(sql: Sql, award: Award) {
+  for (const goal of DISTANCE_MILESTONES_KM) {
+    const [walk] = await sql.query<{at: number}>(
+      `SELECT at FROM (
+         SELECT ended_at AS at, sum(distance_m) OVER (ORDER BY key) AS total
+         FROM walks WHERE state = 'ended'
+       ) WHERE total >= ? LIMIT 1`,
+      goal * 1000,
+    );
+    if (walk) award({kind: 'distance', goal}, walk.at);
+  }
+}
+
+async function awardForStreak(sql: Sql, award: Award) {
+  // Of all runs of consecutive days, the one that was completed first.
+  const [walk] = await sql.query<{at: number}>(
+    `WITH days AS (
+       SELECT CAST(julianday(date(started_local)) AS INTEGER) AS day,
+         min(key) AS walk
+       FROM walks WHERE state = 'ended' GROUP BY day
+     ), runs AS (
+       SELECT count(*) OVER run AS length, max(walk) OVER run AS walk FROM days
+       WINDOW run AS (ORDER BY day RANGE ${STREAK_DAYS - 1} PRECEDING)
+     )
+     SELECT ended_at AS at FROM walks
+     WHERE key = (SELECT min(walk) FROM runs WHERE length = ${STREAK_DAYS})`,
+  );
+  if (walk) award({kind: 'streak', goal: STREAK_DAYS}, walk.at);
+}

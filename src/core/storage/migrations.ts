@@ -1,0 +1,94 @@
+import type {Sql} from './database';
+
+/**
+ * Entry n takes the schema from version n to n + 1. Never edit a released one.
+ * docs/formats.md explains the tables. Times are milliseconds since the epoch.
+ */
+const MIGRATIONS = [
+  `
+  CREATE TABLE walks (
+    key INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'ended')),
+    started_at INTEGER NOT NULL,
+    started_local TEXT NOT NULL,
+    ended_at INTEGER,
+    updated_at INTEGER NOT NULL,
+    distance_m REAL NOT NULL DEFAULT 0,
+    active_ms INTEGER NOT NULL DEFAULT 0 CHECK (active_ms >= 0),
+    edition TEXT NOT NULL,
+    checkpoint TEXT,
+    memo TEXT NOT NULL DEFAULT ''
+  );
+  CREATE UNIQUE INDEX one_open_walk ON walks ((1)) WHERE state <> 'ended';
+  CREATE INDEX walks_by_day ON walks (started_local);
+
+  CREATE TABLE points (
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    lat_e7 INTEGER NOT NULL,
+    lon_e7 INTEGER NOT NULL,
+    accuracy_m REAL NOT NULL,
+    accepted INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
+    dong TEXT,
+    PRIMARY KEY (walk, t)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE pauses (
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    from_at INTEGER NOT NULL,
+    to_at INTEGER
+  );
+  CREATE INDEX pauses_by_walk ON pauses (walk);
+
+  CREATE TABLE walk_dongs (
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    dong TEXT NOT NULL,
+    first_at INTEGER NOT NULL,
+    PRIMARY KEY (walk, dong)
+  ) WITHOUT ROWID;
+  CREATE INDEX walks_by_dong ON walk_dongs (dong, walk);
+
+  CREATE TABLE visits (
+    dong TEXT PRIMARY KEY,
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    first_at INTEGER NOT NULL,
+    announced INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE INDEX visits_by_walk ON visits (walk, first_at);
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY,
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    file_name TEXT NOT NULL,
+    created_at INTEGER NOT NULL
+  );
+  CREATE INDEX photos_by_walk ON photos (walk);
+
+  CREATE TABLE badges (
+    id TEXT PRIMARY KEY,
+    earned_at INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE settings (name TEXT PRIMARY KEY, value NOT NULL) WITHOUT ROWID;
+  `,
+];
+
+export async function migrate(
+  sql: Sql,
+  transact: (work: (sql: Sql) => Promise<void>) => Promise<void>,
+) {
+  const [row] = await sql.query<{user_version: number}>('PRAGMA user_version');
+  const found = row!.user_version;
+  if (found > MIGRATIONS.length) {
+    throw new Error(
+      `The records were saved by a newer version of the app (format ${found}).`,
+    );
+  }
+  for (let version = found; version < MIGRATIONS.length; version++) {
+    await transact(tx =>
+      tx.exec(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
+    );
+  }
+}

@@ -1,0 +1,44 @@
+import type {Sql} from './database';
+import {markEdited} from './walks';
+
+export const MAX_PHOTOS = 10;
+
+/** Only the name is stored, because iOS moves the app's folder on update. */
+export type Photo = {id: string; fileName: string};
+
+export function listPhotos(sql: Sql, walkId: string): Promise<Photo[]> {
+  return sql.query(
+    `SELECT id, file_name AS fileName FROM photos
+     WHERE walk = (SELECT key FROM walks WHERE id = ?) ORDER BY rowid`,
+    walkId,
+  );
+}
+
+export async function addPhoto(
+  sql: Sql,
+  walkId: string,
+  photo: Photo,
+  at: number,
+) {
+  if ((await listPhotos(sql, walkId)).length >= MAX_PHOTOS) {
+    throw new Error(`A walk holds up to ${MAX_PHOTOS} photos.`);
+  }
+  await sql.query(
+    'INSERT INTO photos VALUES (?, (SELECT key FROM walks WHERE id = ?), ?, ?)',
+    photo.id,
+    walkId,
+    photo.fileName,
+    at,
+  );
+  await markEdited(sql, walkId, at);
+}
+
+export async function removePhoto(
+  sql: Sql,
+  walkId: string,
+  photoId: string,
+  at: number,
+) {
+  await sql.query('DELETE FROM photos WHERE id = ?', photoId);
+  await markEdited(sql, walkId, at);
+}

@@ -1,0 +1,60 @@
+import type {Sql} from './database';
+
+export const MAX_MEMO_LENGTH = 1000;
+
+export type Walk = {
+  /** Rises with each walk, whatever the phone's clock does. */
+  key: number;
+  id: string;
+  /** The wall-clock time where and when it began, as `yyyy-MM-ddTHH:mm`. */
+  startedLocal: string;
+  distanceM: number;
+  activeSec: number;
+  newDongCount: number;
+};
+
+export const SELECT_ACTIVE_SEC = 'active_ms / 1000';
+
+const WALK_COLUMNS = `key, id, started_local AS startedLocal,
+  distance_m AS distanceM, ${SELECT_ACTIVE_SEC} AS activeSec,
+  (SELECT count(*) FROM visits WHERE walk = walks.key) AS newDongCount`;
+
+/** One page of ended walks, newest first. */
+export function listWalks(
+  sql: Sql,
+  {before = Number.MAX_SAFE_INTEGER, limit}: {before?: number; limit: number},
+): Promise<Walk[]> {
+  return sql.query(
+    `SELECT ${WALK_COLUMNS} FROM walks WHERE key < ? AND state = 'ended'
+     ORDER BY key DESC LIMIT ?`,
+    before,
+    limit,
+  );
+}
+
+export async function readWalk(sql: Sql, id: string) {
+  const [walk] = await sql.query<Walk & {memo: string}>(
+    `SELECT ${WALK_COLUMNS}, memo FROM walks WHERE id = ?`,
+    id,
+  );
+  return walk ?? null;
+}
+
+/** Counts code points, so that most emoji count once and none is cut in half. */
+export const memoLength = (memo: string) => Array.from(memo).length;
+
+export async function saveMemo(sql: Sql, id: string, memo: string, at: number) {
+  if (memoLength(memo) > MAX_MEMO_LENGTH) {
+    throw new Error(`A memo holds up to ${MAX_MEMO_LENGTH} characters.`);
+  }
+  await sql.query('UPDATE walks SET memo = ? WHERE id = ?', memo, id);
+  await markEdited(sql, id, at);
+}
+
+export async function markEdited(sql: Sql, id: string, at: number) {
+  await sql.query(
+    'UPDATE walks SET updated_at = max(updated_at, ?) WHERE id = ?',
+    at,
+    id,
+  );
+}
