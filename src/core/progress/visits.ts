@@ -36,6 +36,13 @@ export async function fillMissingVisits(sql: Sql) {
   );
 }
 
+export async function countVisits(sql: Sql): Promise<number> {
+  const [row] = await sql.query<{n: number}>(
+    'SELECT count(*) AS n FROM visits',
+  );
+  return row!.n;
+}
+
 export async function listVisitedCodes(sql: Sql): Promise<string[]> {
   const rows = await sql.query<{dong: string}>('SELECT dong FROM visits');
   return rows.map(row => row.dong);

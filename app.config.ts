@@ -1,0 +1,87 @@
+import 'tsx/cjs'; // Lets this file import the TypeScript plugins.
+
+import type {ExpoConfig} from 'expo/config';
+import english from './messages/native/en.json';
+import {version} from './package.json';
+import {withLocationModeOnly} from './plugins/withLocationModeOnly';
+import {withoutCloudBackup} from './plugins/withoutCloudBackup';
+
+const isProduction = process.env.APP_VARIANT === 'production';
+// The development build installs beside the released app, with records of its own.
+const appId = `kr.neighborhoodwalk.tracker${isProduction ? '' : '.dev'}`;
+const texts = english.ios;
+
+const config: ExpoConfig = {
+  name: texts.CFBundleDisplayName,
+  slug: 'neighborhood-walk-tracker',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  locales: {en: './messages/native/en.json', ko: './messages/native/ko.json'},
+  ios: {
+    bundleIdentifier: appId,
+    config: {usesNonExemptEncryption: false},
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-mark.png',
+      monochromeImage: './assets/icon-mark.png',
+      backgroundColor: '#A1226F',
+    },
+    // The plugins below add location and its foreground service.
+    permissions: ['CAMERA', 'POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map(name => `android.permission.${name}`),
+  },
+  web: {name: 'Neighborhood Walk Tracker', favicon: './assets/icon.png'},
+  plugins: [
+    '@rnmapbox/maps',
+    ['expo-localization', {supportedLocales: ['en', 'ko']}],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          texts.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: texts.NSCameraUsageDescription,
+        photosPermission: texts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: texts.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: texts.NSPhotoLibraryAddUsageDescription,
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon-mark.png',
+        imageWidth: 220,
+        backgroundColor: '#A1226F',
+      },
+    ],
+  ],
+};
+
+export default withoutCloudBackup(withLocationModeOnly(config));

@@ -1,0 +1,133 @@
+import {test as base, expect, type Page} from '@playwright/test';
+import fs from 'node:fs';
+import path from 'node:path';
+import english from '../../messages/en.json';
+import korean from '../../messages/ko.json';
+import {PACK_FILE} from '../../scripts/boundaries/settings';
+import {openBoundaries} from '../../src/core/boundaries/pack';
+import type {Fix} from '../../src/core/recording/fix';
+import {recordHistory} from '../../tests/support/history';
+import {installScriptedGps} from './gps';
+import {APP_URL, SEEDS} from './settings';
+
+export const boundaries = openBoundaries(fs.readFileSync(PACK_FILE));
+
+/** Drives the app as a walker does, in the page's language. */
+export class App {
+  constructor(
+    readonly page: Page,
+    private language: string,
+    private scratchFile: string,
+  ) {}
+
+  /** A message that takes no values. */
+  say = (id: keyof typeof english) =>
+    (this.language.startsWith('ko') ? korean : english)[id];
+
+  text = (text: string | RegExp) =>
+    this.page.getByText(text, {exact: true}).filter({visible: true}).last();
+
+  button = (id: keyof typeof english) =>
+    this.page.getByRole('button', {name: this.say(id), exact: true}).last();
+
+  press = (id: keyof typeof english) => this.button(id).click();
+
+  tab = (id: keyof typeof english) =>
+    this.page.getByRole('tab', {name: this.say(id)}).click();
+
+  async open() {
+    await this.page.goto('/');
+    await expect(this.text(this.say('home.recent'))).toBeVisible();
+  }
+
+  /** Opens the app with a scripted GPS and clock. */
+  async openWithGps() {
+    await this.page.context().grantPermissions(['geolocation']);
+    await this.page.addInitScript(installScriptedGps);
+    await this.open();
+  }
+
+  async startWalk() {
+    await this.press('home.start');
+    await expect(this.button('activeWalk.pause')).toBeVisible();
+  }
+
+  async endWalk() {
+    await this.press('common.end');
+    await this.press('endWalk.end');
+    await expect(this.text(this.say('title.walkSummary'))).toBeVisible();
+  }
+
+  now = () => this.page.evaluate(() => Date.now());
+  skip = (ms: number) => this.page.evaluate(by => window.gps.skip(by), ms);
+
+  /** Feeds fixes that start a second from now. */
+  async feed(make: (startAt: number) => Fix[]) {
+    const fixes = make((await this.now()) + 1000);
+    await this.page.evaluate(all => window.gps.feed(all), fixes);
+  }
+
+  /** Gives the browser these past walks. Call it before opening the app. */
+  async seed(walks: Iterable<Fix[]>) {
+    await recordHistory(this.scratchFile, boundaries, walks);
+    await this.installDatabase(this.scratchFile);
+  }
+
+  async installDatabase(file: string) {
+    const {page} = this;
+    await this.open();
+    await page.goto('/blank');
+    await expect
+      .poll(() => page.evaluate(overwriteDatabase, `/${path.basename(file)}`))
+      .toBe(true);
+  }
+
+  async download(id: keyof typeof english) {
+    const downloading = this.page.waitForEvent('download');
+    await this.press(id);
+    return fs.readFileSync(await (await downloading).path());
+  }
+}
+
+/** expo-sqlite keeps each file in a pool, behind a header that names it. */
+async function overwriteDatabase(url: string) {
+  const HEADER_BYTES = 4096;
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle('expo-sqlite');
+  for await (const handle of (pool as unknown as Pool).values()) {
+    const header = await (
+      await handle.getFile()
+    )
+      .slice(0, HEADER_BYTES)
+      .bytes();
+    if (!new TextDecoder().decode(header).includes('walks.db\0')) continue;
+    // This fails until the app's worker has let go of the file.
+    const out = await handle.createWritable().catch(() => null);
+    if (!out) return false;
+    await out.write(header);
+    await (await fetch(url)).body!.pipeTo(out);
+    return true;
+  }
+  return false;
+}
+type Pool = {values(): AsyncIterable<FileSystemFileHandle>};
+
+/** Every test also checks that nothing was thrown and no request left the machine. */
+export const test = base.extend<{app: App}>({
+  async app({page, locale}, provide, testInfo) {
+    const faults: string[] = [];
+    page.on('pageerror', error => faults.push(error.message));
+    page.on('request', request => {
+      const url = request.url();
+      const isLocal = url.startsWith(APP_URL) || /^(blob|data):/.test(url);
+      if (!isLocal || request.method() !== 'GET') faults.push(url);
+    });
+    const scratch = `${SEEDS}/${testInfo.testId}.db`;
+    fs.rmSync(scratch, {force: true});
+
+    await provide(new App(page, locale ?? 'en', scratch));
+
+    fs.rmSync(scratch, {force: true});
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,45 @@
+import type {Fix} from '../../src/core/recording/fix';
+
+declare global {
+  interface Window {
+    gps: {
+      feed(fixes: Fix[]): Promise<void>;
+      skip(ms: number): void;
+      isWatching(): boolean;
+    };
+  }
+}
+
+/**
+ * Runs in the page. Playwright's own geolocation takes no timestamp, so this
+ * replaces the watch and lets Date.now run ahead with the fixes, across reloads.
+ */
+export function installScriptedGps() {
+  const realNow = Date.now;
+  let watcher: PositionCallback | null = null;
+
+  Date.now = () => realNow() + Number(sessionStorage.getItem('aheadMs'));
+  navigator.geolocation.watchPosition = callback => {
+    watcher = callback;
+    return 1;
+  };
+  navigator.geolocation.clearWatch = () => (watcher = null);
+
+  window.gps = {
+    isWatching: () => watcher !== null,
+    skip(ms) {
+      const aheadMs = Number(sessionStorage.getItem('aheadMs'));
+      sessionStorage.setItem('aheadMs', String(aheadMs + Math.max(0, ms)));
+    },
+    async feed(fixes) {
+      for (const {t, lat, lon, accuracyM} of fixes) {
+        this.skip(t - Date.now());
+        watcher?.({
+          timestamp: t,
+          coords: {latitude: lat, longitude: lon, accuracy: accuracyM},
+        } as GeolocationPosition);
+        await new Promise(resolve => setTimeout(resolve));
+      }
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import {expect, type Page} from '@playwright/test';
+import type {Map as MapLibre} from 'maplibre-gl';
+import type {LonLat} from '../../src/core/geo';
+
+type Host = HTMLElement & {renderer: MapLibre};
+
+/** Asks the renderer of the map on screen what it has drawn. */
+export function mapOn(page: Page) {
+  const host = page.getByTestId('map').filter({visible: true}).last();
+
+  const toPage = (place: LonLat) =>
+    host.evaluate((element: Host, at) => {
+      const {x, y} = element.renderer.project(at);
+      const {left, top} = element.getBoundingClientRect();
+      return {x: x + left, y: y + top};
+    }, place);
+
+  return {
+    host,
+    toPage,
+    zoom: () => host.evaluate(({renderer}: Host) => renderer.getZoom()),
+    centre: () =>
+      host.evaluate(({renderer}: Host) => renderer.getCenter().toArray()),
+
+    /** The features of a layer that are on screen. */
+    drawn: (layer: string) =>
+      host.evaluate(
+        ({renderer}: Host, id) =>
+          renderer.getLayer(id)
+            ? renderer.queryRenderedFeatures({layers: [id]}).map(feature => ({
+                kind: feature.properties.kind as string,
+                code: feature.properties.code as string,
+                geometry: feature.geometry,
+              }))
+            : [],
+        layer,
+      ),
+
+    isDrawnAt: (layer: string, place: LonLat) =>
+      host.evaluate(
+        ({renderer}: Host, [id, at]) =>
+          !!renderer.getLayer(id) &&
+          renderer.queryRenderedFeatures(renderer.project(at), {layers: [id]})
+            .length > 0,
+        [layer, place] as const,
+      ),
+
+    /** Moves the camera as a gesture would. */
+    jumpTo: (center: LonLat, zoom: number) =>
+      host.evaluate(
+        ({renderer}: Host, camera) =>
+          void renderer.jumpTo(camera, {originalEvent: new Event('wheel')}),
+        {center, zoom},
+      ),
+
+    async tap(place: LonLat) {
+      const {x, y} = await toPage(place);
+      await page.mouse.click(x, y);
+    },
+
+    /** Waits until the camera has rested and our own sources are drawn. */
+    async settled() {
+      const isAtRest = () =>
+        host.evaluate(async ({renderer}: Host) => {
+          for (let check = 0; check < 4; check++) {
+            const ours = Object.keys(renderer.getStyle()?.sources ?? {}).filter(
+              id => id !== 'tiles',
+            );
+            const isLoaded = ours.every(id => renderer.isSourceLoaded(id));
+            if (!ours.length || !isLoaded || renderer.isMoving()) return false;
+            await new Promise(resolve => setTimeout(resolve, 100));
+          }
+          return true;
+        });
+      await expect.poll(isAtRest).toBe(true);
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import {expect} from '@playwright/test';
+import {stroll} from '../../tests/support/paths';
+import {boundaries, type App} from './app';
+import {mapOn} from './map';
+import {CITY_HALL, season} from './seeds';
+
+/** Goes through every screen and sheet, and calls back at each. */
+export async function visitEveryScreen(
+  app: App,
+  at: (name: string) => Promise<void>,
+) {
+  const {page} = app;
+  const map = mapOn(page);
+  const atMap = (name: string) => map.settled().then(() => at(name));
+  const atButton = async (name: string, id: Parameters<App['button']>[0]) => {
+    await expect(app.button(id)).toBeVisible();
+    await at(name);
+  };
+
+  await app.open();
+  await at('home-empty');
+  await app.press('home.start');
+  await atButton('location-intro', 'common.continue');
+  await app.press('common.continue');
+  await atButton('location-problem', 'common.close');
+  await app.press('common.close');
+  await app.tab('title.map');
+  await atMap('map-empty');
+
+  await app.seed(season());
+  await app.openWithGps();
+  await at('home');
+  await app.tab('title.map');
+  await atMap('map-close');
+  await map.tap(await map.centre());
+  await atButton('map-card', 'common.close');
+  await app.press('common.close');
+  await map.jumpTo([CITY_HALL.lon, CITY_HALL.lat], 11);
+  await atMap('map-zoom-11');
+  await map.jumpTo([CITY_HALL.lon, CITY_HALL.lat], 9.8);
+  await atMap('map-far');
+  await app.press('map.wholeCountry');
+  await atMap('map-country');
+  await app.press('title.dongList');
+  await expect(app.text(boundaries.dong(0).name)).toBeAttached();
+  await at('dong-list');
+  await app.press('title.back');
+  await app.press('common.share');
+  await atButton('share-card', 'common.save');
+  await app.press('title.back');
+
+  await app.tab('title.stats');
+  await page.getByRole('radio', {name: app.say('period.all')}).click();
+  await at('stats');
+  await app.text(app.say('title.badges')).click();
+  await expect(app.text(app.say('badges.milestones'))).toBeVisible();
+  await at('badges');
+  await app.text(boundaries.provinces[0]!.name).click();
+  await page.mouse.wheel(0, 600);
+  await at('badges-province');
+  await app.press('title.back');
+  await app.tab('title.shop');
+  await at('shop');
+  await app.tab('title.settings');
+  await at('settings');
+  await app.press('settings.deleteAll');
+  await app.press('deleteAll.confirm');
+  await atButton('delete-all', 'deleteAll.lastConfirm');
+  await app.press('common.cancel');
+
+  await app.tab('title.home');
+  await app.startWalk();
+  await atMap('walk-searching');
+  await app.feed(t => stroll({lon: 127.02, lat: 37.52}, t, 75));
+  await expect(page.getByRole('status')).toBeVisible();
+  await atMap('walk-active');
+  await app.press('title.back');
+  await atButton('home-recording', 'common.returnToWalk');
+  await page.reload();
+  await atButton('resume', 'common.continue');
+  await app.press('common.continue');
+  await expect(app.button('activeWalk.pause')).toBeVisible();
+  await app.press('common.end');
+  await atButton('end-walk', 'endWalk.end');
+  await app.press('endWalk.end');
+  await expect(app.text(app.say('title.walkSummary'))).toBeVisible();
+  await atMap('summary');
+
+  await page.getByRole('textbox').fill('한강까지 걸었다 🌸');
+  const chooser = page.waitForEvent('filechooser');
+  await app.press('photos.library');
+  await (await chooser).setFiles('assets/icon.png');
+  const photo = page.getByRole('button', {name: /^(Photo|사진) 1$/});
+  await photo.scrollIntoViewIfNeeded();
+  await at('summary-photos');
+  await photo.click();
+  await atButton('photo', 'photo.remove');
+  await app.press('title.back');
+  await app.press('common.save');
+  await page
+    .getByRole('button', {name: / km · /})
+    .first()
+    .click();
+  await atMap('detail');
+  await app.press('common.delete');
+  await atButton('delete-walk', 'deleteWalk.confirm');
+}

@@ -1,0 +1,46 @@
+import {randomUUID} from 'node:crypto';
+import type {Boundaries} from '../../src/core/boundaries/pack';
+import type {Fix} from '../../src/core/recording/fix';
+import {openRecorder} from '../../src/core/recording/recorder';
+import {createScriptedSource} from '../../src/core/recording/scriptedSource';
+import {openDatabase, type Connection} from '../../src/core/storage/database';
+import {exportRecords} from '../../src/core/storage/export';
+
+/** The app's recorder in Node, on a clock and fixes that the caller scripts. */
+export async function openScriptedRecorder(
+  connection: Connection,
+  boundaries: Boundaries,
+  now: number,
+) {
+  const source = createScriptedSource(now);
+  const db = await openDatabase(connection);
+  const recorder = await openRecorder({
+    db,
+    boundaries,
+    source,
+    clock: source,
+    newId: randomUUID,
+  });
+
+  return {
+    db,
+    source,
+    recorder,
+    /** Moves the clock up to the batch's newest fix, and records the batch. */
+    async feed(fixes: Fix[]) {
+      source.setTime(
+        fixes.reduce((t, fix) => Math.max(t, fix.t), source.now()),
+      );
+      await recorder.record(fixes);
+    },
+    async exportJson() {
+      let json = '';
+      await exportRecords(db, {
+        exportedAt: source.now(),
+        boundaryVersion: boundaries.version,
+        write: text => (json += text),
+      });
+      return json;
+    },
+  };
+}

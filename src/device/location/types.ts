@@ -1,0 +1,23 @@
+export type LocationObstacle = 'denied' | 'approximate' | 'switchedOff';
+
+/** `noNotifications` is "Always" with Android's recording notification refused. */
+export type LocationStatus =
+  'always' | 'noNotifications' | 'whileUsing' | 'unasked' | LocationObstacle;
+
+export type LocationAccess = {
+  check(): Promise<LocationStatus>;
+  /** Shows whichever prompts the system still allows. */
+  request(): Promise<LocationStatus>;
+  /** Null where there is no settings page to open. */
+  openSettings: ((status?: LocationStatus) => Promise<void>) | null;
+};
+
+/** What keeps a walk from being recorded, if anything does. */
+export function obstacleIn(status: LocationStatus): LocationObstacle | null {
+  if (status === 'always' || isLimited(status)) return null;
+  return status === 'unasked' ? 'denied' : status;
+}
+
+/** A walk is recorded, but perhaps not with the screen off. */
+export const isLimited = (status?: LocationStatus) =>
+  status === 'whileUsing' || status === 'noNotifications';

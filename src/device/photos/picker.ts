@@ -1,0 +1,47 @@
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const LONGEST_SIDE_PX = 2048;
+const JPEG_QUALITY = 0.8;
+
+export type PhotoOrigin = 'library' | 'camera';
+
+/** The system's library picker needs no permission; only the camera can be denied. */
+export async function pickPhotos(
+  origin: PhotoOrigin,
+  limit: number,
+): Promise<string[] | 'denied'> {
+  if (origin === 'camera') {
+    const {granted} = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return 'denied';
+  }
+  const {assets} =
+    origin === 'camera'
+      ? await ImagePicker.launchCameraAsync({mediaTypes: 'images'})
+      : await ImagePicker.launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: true,
+          selectionLimit: limit,
+        });
+  return (assets ?? []).map(asset => asset.uri);
+}
+
+/** Writes a downscaled temporary JPEG. Re-encoding leaves the EXIF data behind. */
+export async function shrinkPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  try {
+    const {width, height} = image;
+    if (Math.max(width, height) > LONGEST_SIDE_PX) {
+      const original = image;
+      const side = width > height ? 'width' : 'height';
+      image = await context.resize({[side]: LONGEST_SIDE_PX}).renderAsync();
+      original.release();
+    }
+    const format = SaveFormat.JPEG;
+    return (await image.saveAsync({format, compress: JPEG_QUALITY})).uri;
+  } finally {
+    image.release();
+    context.release();
+  }
+}

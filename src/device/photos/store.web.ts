@@ -1,0 +1,32 @@
+import {clear, createStore, del, get, set} from 'idb-keyval';
+import type {PhotoStore} from './types';
+
+const blobs = createStore('walk-photos', 'photos');
+const urls = new Map<string, string>();
+
+function release(fileName: string) {
+  URL.revokeObjectURL(urls.get(fileName) ?? '');
+  urls.delete(fileName);
+}
+
+export const photoStore: PhotoStore = {
+  async keep(temporaryUri, fileName) {
+    await set(fileName, await (await fetch(temporaryUri)).blob(), blobs);
+  },
+  async uriOf(fileName) {
+    if (!urls.has(fileName)) {
+      const blob = await get<Blob>(fileName, blobs);
+      urls.set(fileName, blob ? URL.createObjectURL(blob) : '');
+    }
+    return urls.get(fileName)!;
+  },
+  async remove(fileName) {
+    await del(fileName, blobs);
+    release(fileName);
+  },
+  async clear() {
+    await clear(blobs);
+    [...urls.keys()].forEach(release);
+  },
+  async clearTemporary() {},
+};

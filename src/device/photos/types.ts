@@ -1,0 +1,10 @@
+/** The app's own copies of photos, by file name. */
+export type PhotoStore = {
+  /** Takes over a temporary image. */
+  keep(temporaryUri: string, fileName: string): Promise<void>;
+  uriOf(fileName: string): Promise<string>;
+  remove(fileName: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Removes what picking left behind, such as originals with their EXIF data. */
+  clearTemporary(): Promise<void>;
+};

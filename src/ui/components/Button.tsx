@@ -1,0 +1,72 @@
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import {colors, floating, pressed, TARGET} from '../lib/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  isBusy?: boolean;
+  disabled?: boolean;
+  style?: ViewStyle;
+};
+
+export function Button(props: Props) {
+  const {label, onPress, kind = 'primary', icon, isBusy, disabled} = props;
+  const {color, ...look} = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={state => [
+        styles.button,
+        look,
+        props.style,
+        (state.pressed || disabled) && pressed,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={22} />
+      )}
+      <Text variant="strong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const outlined = {borderWidth: 1.5, borderColor: colors.hairline};
+
+const KINDS = {
+  primary: {color: colors.onDark, backgroundColor: colors.accent},
+  secondary: {color: colors.ink, ...outlined},
+  danger: {color: colors.onDark, backgroundColor: colors.danger},
+  dangerOutline: {color: colors.danger, ...outlined},
+  floating: {color: colors.ink, minHeight: TARGET, ...floating},
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 56,
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+    borderRadius: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  label: {flexShrink: 1, textAlign: 'center'},
+});

@@ -1,0 +1,14 @@
+import {View} from 'react-native';
+
+export function Dot({color, size = 10}: {color: string; size?: number}) {
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        backgroundColor: color,
+      }}
+    />
+  );
+}

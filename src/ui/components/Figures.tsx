@@ -1,0 +1,21 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from './Text';
+
+/** Large labelled figures, two to a line while they fit. */
+export function Figures({items}: {items: [label: string, value: string][]}) {
+  return (
+    <View style={styles.figures}>
+      {items.map(([label, value]) => (
+        <View key={label} accessible style={styles.figure}>
+          <Text variant="detail">{label}</Text>
+          <Text variant="figure">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 16},
+  figure: {flexGrow: 1, minWidth: '46%', maxWidth: '100%'},
+});

@@ -1,0 +1,60 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {colors, pressed, TARGET} from '../lib/theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export type NoticeAction = {label: string; onPress: () => void};
+
+type Props = {text: string; action?: NoticeAction; isCalm?: boolean};
+
+/** A banner: a warning, unless it is calm. */
+export function Notice({text, action, isCalm}: Props) {
+  const color = isCalm ? colors.secondary : colors.warning;
+  return (
+    <View
+      role={isCalm ? 'note' : 'alert'}
+      style={[styles.notice, isCalm && styles.calm]}
+    >
+      <Icon
+        name={isCalm ? 'info-outline' : 'warning-amber'}
+        size={20}
+        color={color}
+      />
+      <View style={styles.body}>
+        <Text variant="detail" color={color}>
+          {text}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            style={state => [styles.action, state.pressed && pressed]}
+          >
+            <Text variant="label" color={color} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: 8,
+    padding: 12,
+    borderRadius: 12,
+    backgroundColor: colors.warningTint,
+  },
+  calm: {backgroundColor: colors.panel},
+  body: {flex: 1},
+  action: {
+    minHeight: TARGET,
+    marginTop: -8,
+    marginBottom: -12,
+    justifyContent: 'center',
+  },
+  actionLabel: {textDecorationLine: 'underline'},
+});

@@ -1,0 +1,38 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {floating, pressed, TARGET} from '../lib/theme';
+import {Icon, type IconName} from './Icon';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** With no disc of its own, for headers and cards. */
+  isFlat?: boolean;
+};
+
+export function RoundButton({icon, label, onPress, isFlat}: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={state => [
+        styles.button,
+        !isFlat && floating,
+        state.pressed && pressed,
+      ]}
+    >
+      <Icon name={icon} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {colors, pressed} from '../lib/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+type Props = {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** Shown after the text, or under it when there is no room. */
+  aside?: ReactNode;
+  onPress?: () => void;
+  /** The icon that says what pressing does. */
+  cue?: IconName;
+  role?: 'button' | 'link';
+  isExpanded?: boolean;
+};
+
+/** A tall list row with a hairline under it. */
+export function Row(props: Props) {
+  const {title, detail, onPress, cue = 'chevron-right'} = props;
+  const content = (
+    <>
+      {props.leading}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="strong">{title}</Text>
+          {detail !== undefined && <Text variant="detail">{detail}</Text>}
+        </View>
+        {props.aside}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role={props.role ?? 'button'}
+      aria-expanded={props.isExpanded}
+      onPress={() => onPress()}
+      style={state => [styles.row, state.pressed && pressed]}
+    >
+      {content}
+      <Icon name={cue} color={colors.outline} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    paddingVertical: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
+});

@@ -1,0 +1,98 @@
+import {useEffect, type ReactNode} from 'react';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFormat} from '../hooks/useFormat';
+import {common} from '../lib/commonMessages';
+import {colors, MARGIN} from '../lib/theme';
+import {useAppNavigation} from '../navigation/useAppNavigation';
+import {Button} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  body: string;
+  /** The label of the button that closes it. With null, it must be answered. */
+  dismissLabel?: string | null;
+  /** It cannot be closed while its action runs. */
+  isBusy?: boolean;
+  children?: ReactNode;
+};
+
+/** The content of a transparent modal route. */
+export function Sheet(props: Props) {
+  const {t} = useFormat();
+  const {icon, title, body, dismissLabel = t(common.cancel), isBusy} = props;
+  const navigation = useAppNavigation();
+  const {top, bottom} = useSafeAreaInsets();
+  const isLocked = dismissLabel === null || isBusy;
+  const dismiss = () => navigation.goBack();
+
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () =>
+      navigation.isFocused(),
+    );
+    return () => back.remove();
+  }, [isLocked, navigation]);
+
+  return (
+    <View style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={isLocked}
+        onPress={dismiss}
+        style={[styles.outside, {minHeight: top + MARGIN}]}
+      />
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        bounces={false}
+        style={styles.sheet}
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: bottom + MARGIN},
+        ]}
+      >
+        <Icon name={icon} size={36} color={colors.accent} />
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text color={colors.secondary} style={styles.body}>
+          {body}
+        </Text>
+        {props.children}
+        {dismissLabel !== null && (
+          <Button
+            kind="secondary"
+            label={dismissLabel}
+            disabled={isBusy}
+            onPress={dismiss}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  outside: {flexGrow: 1},
+  sheet: {
+    flexGrow: 0,
+    backgroundColor: colors.ground,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  content: {padding: MARGIN, paddingTop: 28, gap: 12},
+  body: {marginBottom: 8},
+});

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+const GAP = 12;
+/** Leaves the map's bottom corners to Mapbox's logo and attribution. */
+const ATTRIBUTION_HEIGHT = 36;
+
+type Props = {
+  edge: 'top' | 'bottom';
+  /** Reports how far it reaches in from its edge. */
+  onMeasure?: (inset: number) => void;
+  children: ReactNode;
+};
+
+/** Controls that float over a map, and let touches through between them. */
+export function MapOverlay({edge, onMeasure, children}: Props) {
+  const {top} = useSafeAreaInsets();
+  const offset = edge === 'top' ? top + GAP : ATTRIBUTION_HEIGHT;
+  return (
+    <View
+      style={[styles.overlay, {[edge]: offset}]}
+      onLayout={({nativeEvent: {layout}}) => {
+        if (layout.height) onMeasure?.(offset + layout.height);
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** One line of an overlay, with its items pushed apart. */
+export function OverlayRow({children}: {children: ReactNode}) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: GAP,
+    right: GAP,
+    gap: GAP,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});

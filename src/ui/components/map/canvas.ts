@@ -1,0 +1,20 @@
+import type {FeatureCollection} from 'geojson';
+import type {Ref} from 'react';
+import type {LonLat} from '../../../core/geo';
+import type {Camera} from './camera';
+import type {Label} from './labels';
+import type {SourceId} from './layers';
+
+export type CanvasHandle = {moveTo(camera: Camera, durationMs: number): void};
+
+/** All that a renderer does. It sends a source again only when its object changes. */
+export type CanvasProps = {
+  ref: Ref<CanvasHandle>;
+  /** Read when the canvas mounts; after that, use `moveTo`. */
+  startCamera: Camera;
+  sources: Record<SourceId, FeatureCollection>;
+  labels: Label[];
+  isInteractive: boolean;
+  onCameraChange: (camera: Camera, isByUser: boolean) => void;
+  onPress: (place: LonLat) => void;
+};

@@ -1,0 +1,87 @@
+import {useEffect, useEffectEvent, useReducer, useRef} from 'react';
+import {
+  frame,
+  MIN_ZOOM,
+  type Camera,
+  type Insets,
+  type Shot,
+  type Size,
+} from './camera';
+import type {CanvasHandle} from './canvas';
+import {coverView, NO_REGIONS, type Regions} from './regions';
+
+const MOVE_MS = 600;
+/** While the map moves, shapes and names catch up this often. */
+const CATCH_UP_MS = 120;
+
+type View = {camera: Camera; regions: Regions};
+
+type Options = {
+  /** The map goes to each new shot. Null leaves it where it is. */
+  shot: Shot | null;
+  startShot: Shot;
+  size: Size;
+  insets: Insets;
+  onUserMove?: () => void;
+};
+
+/** Steers the canvas, and follows it with the regions whose shapes it needs. */
+export function useMapCamera(options: Options) {
+  const {shot, size, insets, onUserMove} = options;
+  const canvas = useRef<CanvasHandle>(null);
+
+  const look = (held: Regions, camera: Camera): View => ({
+    camera,
+    regions: coverView(held, camera, size),
+  });
+  const [view, lookAt] = useReducer(
+    (last: View, camera: Camera) => look(last.regions, camera),
+    options.startShot,
+    start => look(NO_REGIONS, frame(start, size, insets, MIN_ZOOM)),
+  );
+
+  const latest = useRef(view.camera);
+  const target = useRef<Camera>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function catchUpIn(delayMs: number) {
+    timer.current ??= setTimeout(() => {
+      timer.current = undefined;
+      target.current = null;
+      lookAt(latest.current);
+    }, delayMs);
+  }
+  function cancelCatchUp() {
+    clearTimeout(timer.current);
+    timer.current = undefined;
+  }
+
+  const goTo = useEffectEvent((next: Shot) => {
+    const {zoom} = target.current ?? latest.current;
+    const camera = frame(next, size, insets, zoom);
+    // The destination's shapes go first, and none are sent for the way there.
+    lookAt(camera);
+    latest.current = target.current = camera;
+    cancelCatchUp();
+    catchUpIn(MOVE_MS + CATCH_UP_MS);
+    canvas.current?.moveTo(camera, MOVE_MS);
+  });
+
+  useEffect(() => {
+    if (shot) goTo(shot);
+  }, [shot, size.width, size.height, insets.top, insets.bottom]);
+
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function onCameraChange(camera: Camera, isByUser: boolean) {
+    latest.current = camera;
+    if (isByUser) {
+      if (target.current) cancelCatchUp();
+      target.current = null;
+      onUserMove?.();
+    }
+    catchUpIn(CATCH_UP_MS);
+  }
+
+  return {canvas, view, onCameraChange, zoomNow: () => latest.current.zoom};
+}

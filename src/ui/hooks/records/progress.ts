@@ -1,0 +1,16 @@
+import {readAwards} from '../../../core/progress/badges';
+import {localDay, readStats, type Period} from '../../../core/progress/stats';
+import {useServices} from '../../contexts/services';
+import {useClock} from '../useClock';
+import {useRecords} from './useRecords';
+
+export function useStats(period: Period) {
+  const {clock} = useServices();
+  // In the key, so that the periods move on at midnight.
+  const today = useClock(localDay);
+  return useRecords(['stats', period, today], sql =>
+    readStats(sql, period, clock.now()),
+  );
+}
+
+export const useAwards = () => useRecords(['awards'], readAwards);

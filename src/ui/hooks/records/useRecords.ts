@@ -1,0 +1,22 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import type {Sql} from '../../../core/storage/database';
+import {useServices} from '../../contexts/services';
+
+/** Every query of stored data starts with this key, so one call refreshes them all. */
+export const RECORDS = 'records';
+
+type Key = (string | number | undefined)[];
+
+/** Reads stored data; undefined while loading. `key` must name all that `read` uses. */
+export function useRecords<T>(key: Key, read: (sql: Sql) => Promise<T>) {
+  const {db} = useServices();
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- one database to a query client
+  return useQuery({queryKey: [RECORDS, ...key], queryFn: () => db.read(read)})
+    .data;
+}
+
+export function useRefreshRecords() {
+  const queryClient = useQueryClient();
+  return (...key: Key) =>
+    queryClient.invalidateQueries({queryKey: [RECORDS, ...key]});
+}

@@ -1,0 +1,45 @@
+import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {readRoute} from '../../../core/storage/points';
+import {listWalks, readWalk, saveMemo} from '../../../core/storage/walks';
+import {useServices} from '../../contexts/services';
+import {EMPTY_ROUTE, extendRoute} from '../../lib/route';
+import {RECORDS, useRecords, useRefreshRecords} from './useRecords';
+
+const PAGE_SIZE = 30;
+
+export function useRecentWalks() {
+  const {db} = useServices();
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- one database to a query client
+  return useInfiniteQuery({
+    queryKey: [RECORDS, 'recentWalks'],
+    queryFn: ({pageParam: before}) =>
+      db.read(sql => listWalks(sql, {before, limit: PAGE_SIZE})),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: page => page[PAGE_SIZE - 1]?.key,
+    select: data => data.pages.flat(),
+  });
+}
+
+export const useWalk = (id: string) =>
+  useRecords(['walk', id], sql => readWalk(sql, id));
+
+export const useRoute = (id: string) =>
+  useRecords(['route', id], async sql =>
+    extendRoute(EMPTY_ROUTE, await readRoute(sql, id)),
+  );
+
+export const useLatestRoute = () =>
+  useRecords(['latestRoute'], async sql => {
+    const [walk] = await listWalks(sql, {limit: 1});
+    return extendRoute(EMPTY_ROUTE, walk ? await readRoute(sql, walk.id) : []);
+  });
+
+export function useSaveMemo(id: string) {
+  const {db, clock} = useServices();
+  const refresh = useRefreshRecords();
+  return useMutation({
+    mutationFn: (memo: string) =>
+      db.write(sql => saveMemo(sql, id, memo, clock.now())),
+    onSuccess: () => refresh('walk', id),
+  });
+}

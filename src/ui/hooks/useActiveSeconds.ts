@@ -1,0 +1,13 @@
+import {useLiveWalk} from '../contexts/liveWalk';
+import {useClock} from './useClock';
+
+/** The open walk's timer. */
+export function useActiveSeconds(): number {
+  const walk = useLiveWalk(live => live.walk);
+  return useClock(now => {
+    if (!walk) return 0;
+    const runningMs =
+      walk.state === 'recording' ? Math.max(0, now - walk.aliveAt) : 0;
+    return Math.floor((walk.activeMs + runningMs) / 1000);
+  });
+}

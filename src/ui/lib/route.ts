@@ -1,0 +1,43 @@
+import type {LonLat} from '../../core/geo';
+import type {RoutePoint} from '../../core/storage/points';
+
+/** How many points the tail gathers before it joins the settled part. */
+const MAX_TAIL_POINTS = 128;
+
+/**
+ * One line a segment, in two parts, so that a new point redraws only the short
+ * tail. Longitudes run on past ±180 where a route crosses the antimeridian.
+ */
+export type Route = {
+  settled: LonLat[][];
+  tail: LonLat[][];
+  /** The segment of the last point. */
+  segment: number | null;
+};
+
+export const EMPTY_ROUTE: Route = {settled: [], tail: [], segment: null};
+
+export const routeEnd = (route: Route) => route.tail.at(-1)?.at(-1);
+
+/** The same place, named within half a turn of `nearLon`. */
+export const unwrap = (lon: number, nearLon: number) =>
+  lon + 360 * Math.round((nearLon - lon) / 360);
+
+export function extendRoute(route: Route, points: RoutePoint[]): Route {
+  if (!points.length) return route;
+
+  const tail = route.tail.map(line => [...line]);
+  let {segment} = route;
+  let last = routeEnd(route);
+  for (const point of points) {
+    if (point.segment !== segment) tail.push([]);
+    segment = point.segment;
+    last = [unwrap(point.lon, last?.[0] ?? point.lon), point.lat];
+    tail[tail.length - 1]!.push(last);
+  }
+
+  const tailPoints = tail.reduce((sum, line) => sum + line.length, 0);
+  return tailPoints > MAX_TAIL_POINTS
+    ? {settled: [...route.settled, ...tail], tail: [[last!]], segment}
+    : {settled: route.settled, tail, segment};
+}

@@ -1,0 +1,35 @@
+// LOOK.md describes how these are used.
+
+export const colors = {
+  ground: '#FFFFFF',
+  panel: '#F6F3F5',
+  hairline: '#E2DCE0',
+  outline: '#8D848B',
+  ink: '#1F1A1E',
+  secondary: '#655C63',
+  onDark: '#FFFFFF',
+  accent: '#A1226F',
+  accentTint: '#FBECF4',
+  fresh: '#F5B014',
+  danger: '#B3261E',
+  recording: '#FF5A4F',
+  good: '#1B7F4B',
+  warning: '#7A4A00',
+  warningTint: '#FFF3D6',
+  scrim: 'rgba(31, 26, 30, 0.5)',
+  water: '#DCE8EE',
+  land: '#FCFAF6',
+  coast: '#B5ABA4',
+};
+
+export const fonts = {regular: 'Pretendard-Regular', bold: 'Pretendard-Bold'};
+
+export const MARGIN = 20;
+export const TARGET = 48;
+
+export const floating = {
+  backgroundColor: colors.ground,
+  boxShadow: '0 1px 6px rgba(31, 26, 30, 0.22)',
+};
+
+export const pressed = {opacity: 0.6};

@@ -1,0 +1,113 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {useLiveWalk} from '../contexts/liveWalk';
+import {useServices} from '../contexts/services';
+import {useFormat} from '../hooks/useFormat';
+import {colors, fonts} from '../lib/theme';
+import {ActiveWalkScreen} from '../screens/ActiveWalk';
+import {BadgesScreen} from '../screens/Badges';
+import {DongListScreen} from '../screens/Map/DongListScreen';
+import {ShareCardScreen} from '../screens/ShareCard';
+import {DeleteAllSheet} from '../screens/sheets/DeleteAllSheet';
+import {DeleteWalkSheet} from '../screens/sheets/DeleteWalkSheet';
+import {EndWalkSheet} from '../screens/sheets/EndWalkSheet';
+import {FailureSheet} from '../screens/sheets/FailureSheet';
+import {LocationIntroSheet} from '../screens/sheets/LocationIntroSheet';
+import {LocationProblemSheet} from '../screens/sheets/LocationProblemSheet';
+import {RemovePhotoSheet} from '../screens/sheets/RemovePhotoSheet';
+import {ResumeWalkSheet} from '../screens/sheets/ResumeWalkSheet';
+import {WalkDetailScreen, WalkSummaryScreen} from '../screens/Walk';
+import {PhotoScreen} from '../screens/Walk/PhotoScreen';
+import {guardScreen} from './guardScreen';
+import {Header} from './Header';
+import type {Routes} from './routes';
+import {Tabs} from './Tabs';
+import {titles} from './titles';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.ground,
+    border: colors.hairline,
+  },
+  fonts: {
+    ...DefaultTheme.fonts,
+    medium: {fontFamily: fonts.bold, fontWeight: 'normal'},
+  },
+} as const;
+
+const SHEET: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: {backgroundColor: 'transparent'},
+};
+
+export function Navigator() {
+  const {t} = useFormat();
+  const {isDemo} = useServices();
+  const walkId = useLiveWalk(live => live.walk?.id);
+  const [initialState] = useState(() => {
+    const above = {
+      name: isDemo ? 'ActiveWalk' : 'ResumeWalk',
+      params: {walkId},
+    };
+    return {routes: walkId ? [{name: 'Tabs'}, above] : [{name: 'Tabs'}]};
+  });
+
+  return (
+    <NavigationContainer
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{enabled: false}}
+    >
+      <Stack.Navigator
+        screenLayout={guardScreen}
+        screenOptions={{headerShown: false}}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="ActiveWalk" component={ActiveWalkScreen} />
+        <Stack.Screen name="WalkSummary" component={WalkSummaryScreen} />
+        <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
+
+        <Stack.Group
+          screenOptions={({route, navigation}) => ({
+            headerShown: true,
+            header: () => (
+              <Header
+                title={t(titles[route.name as keyof typeof titles])}
+                onBack={() => navigation.goBack()}
+              />
+            ),
+          })}
+        >
+          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="DongList" component={DongListScreen} />
+          <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+          <Stack.Screen name="Badges" component={BadgesScreen} />
+        </Stack.Group>
+
+        <Stack.Group screenOptions={SHEET}>
+          <Stack.Screen name="LocationIntro" component={LocationIntroSheet} />
+          <Stack.Screen
+            name="LocationProblem"
+            component={LocationProblemSheet}
+          />
+          <Stack.Screen name="ResumeWalk" component={ResumeWalkSheet} />
+          <Stack.Screen name="EndWalk" component={EndWalkSheet} />
+          <Stack.Screen name="DeleteWalk" component={DeleteWalkSheet} />
+          <Stack.Screen name="RemovePhoto" component={RemovePhotoSheet} />
+          <Stack.Screen name="DeleteAll" component={DeleteAllSheet} />
+          <Stack.Screen name="Failure" component={FailureSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import {useFormat} from '../hooks/useFormat';
+import {colors, fonts} from '../lib/theme';
+import {HomeScreen} from '../screens/Home';
+import {MapTabScreen} from '../screens/Map';
+import {SettingsScreen} from '../screens/Settings';
+import {ShopScreen} from '../screens/Shop';
+import {StatsScreen} from '../screens/Stats';
+import {guardScreen} from './guardScreen';
+import {Header} from './Header';
+import {RecordingBar} from './RecordingBar';
+import type {TabRoutes} from './routes';
+import {titles} from './titles';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 58;
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'directions-walk',
+  Map: 'map',
+  Stats: 'bar-chart',
+  Shop: 'shopping-bag',
+  Settings: 'settings',
+};
+const NO_HEADER = {headerShown: false};
+
+export function Tabs() {
+  const {t} = useFormat();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={guardScreen}
+      tabBar={props => (
+        <>
+          <RecordingBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
+      screenOptions={({route}) => ({
+        title: t(titles[route.name]),
+        header: ({options}) => <Header title={options.title} />,
+        tabBarIcon: ({color}) => (
+          <Icon name={ICONS[route.name]} color={color as string} />
+        ),
+        tabBarAccessibilityLabel: t(titles[route.name]),
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={NO_HEADER} />
+      <Tab.Screen name="Map" component={MapTabScreen} options={NO_HEADER} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="Shop" component={ShopScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 16},
+});

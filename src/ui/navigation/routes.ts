@@ -1,0 +1,40 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Photo} from '../../core/storage/photos';
+import type {LocationObstacle} from '../../device/location/types';
+
+export type RecordingIntent = 'start' | 'resume';
+
+export type TabRoutes = {
+  Home: undefined;
+  Map: undefined;
+  Stats: undefined;
+  Shop: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ActiveWalk: undefined;
+  WalkSummary: {walkId: string};
+  WalkDetail: {walkId: string};
+  Photo: {walkId: string; photo: Photo & {uri: string}};
+  DongList: undefined;
+  ShareCard: undefined;
+  Badges: undefined;
+
+  // Sheets
+  LocationIntro: {intent: RecordingIntent};
+  LocationProblem: {obstacle: LocationObstacle | 'failed'; reason?: string};
+  ResumeWalk: {walkId: string};
+  EndWalk: {walkId: string};
+  DeleteWalk: {walkId: string};
+  RemovePhoto: {walkId: string; photo: Photo};
+  DeleteAll: undefined;
+  Failure: {title: string; reason: string};
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;

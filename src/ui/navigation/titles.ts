@@ -1,0 +1,16 @@
+import {defineMessages} from 'react-intl';
+
+export const titles = defineMessages({
+  Home: {id: 'title.home', defaultMessage: 'Home'},
+  Map: {id: 'title.map', defaultMessage: 'Map'},
+  Stats: {id: 'title.stats', defaultMessage: 'Stats'},
+  Shop: {id: 'title.shop', defaultMessage: 'Shop'},
+  Settings: {id: 'title.settings', defaultMessage: 'Settings'},
+  WalkSummary: {id: 'title.walkSummary', defaultMessage: 'Walk summary'},
+  WalkDetail: {id: 'title.walkDetail', defaultMessage: 'Walk'},
+  Photo: {id: 'title.photo', defaultMessage: 'Photo'},
+  DongList: {id: 'title.dongList', defaultMessage: 'Dong list'},
+  ShareCard: {id: 'title.shareCard', defaultMessage: 'Share card'},
+  Badges: {id: 'title.badges', defaultMessage: 'Badges'},
+  back: {id: 'title.back', defaultMessage: 'Back'},
+});

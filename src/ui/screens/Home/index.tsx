@@ -1,0 +1,68 @@
+import {FlashList} from '@shopify/flash-list';
+import {defineMessages} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../components/Button';
+import {Dock} from '../../components/Dock';
+import {useLiveWalk} from '../../contexts/liveWalk';
+import {useRecentWalks} from '../../hooks/records/walks';
+import {useBeginRecording} from '../../hooks/useBeginRecording';
+import {useFormat} from '../../hooks/useFormat';
+import {common} from '../../lib/commonMessages';
+import {MARGIN} from '../../lib/theme';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {NoWalks} from './NoWalks';
+import {Overview} from './Overview';
+import {WalkRow} from './WalkRow';
+
+const m = defineMessages({
+  start: {id: 'home.start', defaultMessage: 'Start walk'},
+});
+
+/** New walks appear at the top, which is where the list should stay. */
+const STAY_AT_TOP = {disabled: true};
+
+export function HomeScreen() {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
+  const {top} = useSafeAreaInsets();
+  const isWalking = useLiveWalk(live => live.walk !== null);
+  const start = useBeginRecording('start');
+  const {data: walks, fetchNextPage} = useRecentWalks();
+
+  return (
+    <View style={[styles.screen, {paddingTop: top}]}>
+      <FlashList
+        testID="recent-walks"
+        data={walks}
+        keyExtractor={walk => walk.id}
+        renderItem={({item}) => <WalkRow walk={item} />}
+        ListHeaderComponent={Overview}
+        ListEmptyComponent={walks && NoWalks}
+        onEndReached={() => void fetchNextPage({cancelRefetch: false})}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        contentContainerStyle={styles.list}
+      />
+      <Dock>
+        {isWalking ? (
+          <Button
+            label={t(common.returnToWalk)}
+            onPress={() => navigation.navigate('ActiveWalk')}
+          />
+        ) : (
+          <Button
+            icon="directions-walk"
+            label={t(m.start)}
+            isBusy={start.isPending}
+            onPress={start.mutate}
+          />
+        )}
+      </Dock>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  list: {paddingHorizontal: MARGIN, paddingBottom: MARGIN},
+});

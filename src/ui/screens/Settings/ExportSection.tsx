@@ -1,0 +1,53 @@
+import {defineMessages} from 'react-intl';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useExport, useLastExportAt} from '../../hooks/records/export';
+import {useFailureSheet} from '../../hooks/useFailureSheet';
+import {useFormat} from '../../hooks/useFormat';
+
+const m = defineMessages({
+  title: {id: 'export.title', defaultMessage: 'Your records'},
+  body: {
+    id: 'export.body',
+    defaultMessage:
+      'They are on this phone only. There is no backup, and deleting the app deletes them. An export is a JSON file with your routes and memos, but not your photos.',
+  },
+  share: {id: 'export.share', defaultMessage: 'Export walk records'},
+  saveToFolder: {id: 'export.save', defaultMessage: 'Save export to a folder'},
+  last: {id: 'export.last', defaultMessage: 'Last export {date}'},
+  progress: {id: 'export.progress', defaultMessage: 'Exporting'},
+  saved: {id: 'export.saved', defaultMessage: 'The export is saved.'},
+  failed: {id: 'export.failed', defaultMessage: 'The export failed'},
+});
+
+export function ExportSection() {
+  const {t, date} = useFormat();
+  const lastAt = useLastExportAt();
+  const {mutation, percent} = useExport();
+  const onError = useFailureSheet(m.failed);
+  const exporting = (way: 'share' | 'saveToFolder') => ({
+    label: t(m[way]),
+    disabled: mutation.isPending,
+    onPress: () => mutation.mutate(way, {onError}),
+  });
+
+  return (
+    <Section
+      title={t(m.title)}
+      note={lastAt ? t(m.last, {date: date(lastAt)}) : undefined}
+    >
+      <Text variant="detail">{t(m.body)}</Text>
+      <Button kind="secondary" icon="ios-share" {...exporting('share')} />
+      <Button kind="secondary" icon="save-alt" {...exporting('saveToFolder')} />
+      {mutation.isPending && (
+        <ProgressBar label={t(m.progress)} percent={percent} />
+      )}
+      {mutation.data === 'done' && mutation.variables === 'saveToFolder' && (
+        <Notice isCalm text={t(m.saved)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import {defineMessages} from 'react-intl';
+import {Button} from '../../components/Button';
+import {Page} from '../../components/Page';
+import {Section} from '../../components/Section';
+import {StandInNotice} from '../../components/StandInNotice';
+import {Text} from '../../components/Text';
+import {useServices} from '../../contexts/services';
+import {useFormat} from '../../hooks/useFormat';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {ExportSection} from './ExportSection';
+import {LocationSection} from './LocationSection';
+
+const m = defineMessages({
+  boundaries: {id: 'settings.boundaries', defaultMessage: 'Boundary data'},
+  version: {id: 'settings.version', defaultMessage: 'Version {version}'},
+  credit: {
+    id: 'settings.credit',
+    defaultMessage:
+      'This data is derived from administrative-dong boundaries released by Statistics Korea SGIS (https://sgis.kostat.go.kr) under KOGL Type 1, modified by vuski/admdongkor (https://github.com/vuski/admdongkor), distributed under CC BY 4.0. This app repacks the data.',
+  },
+  deleteAll: {id: 'settings.deleteAll', defaultMessage: 'Delete all records'},
+});
+
+export function SettingsScreen() {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
+  const {version} = useServices().boundaries;
+  return (
+    <Page>
+      <LocationSection />
+      <ExportSection />
+      <Section title={t(m.boundaries)} note={t(m.version, {version})}>
+        <StandInNotice />
+        <Text variant="caption" selectable>
+          {t(m.credit)}
+        </Text>
+      </Section>
+      <Button
+        kind="dangerOutline"
+        icon="delete-outline"
+        label={t(m.deleteAll)}
+        onPress={() => navigation.navigate('DeleteAll')}
+      />
+    </Page>
+  );
+}

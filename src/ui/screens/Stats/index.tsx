@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {defineMessages} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {Period} from '../../../core/progress/stats';
+import {Figures} from '../../components/Figures';
+import {Icon} from '../../components/Icon';
+import {Loading} from '../../components/Loading';
+import {Page} from '../../components/Page';
+import {PlaceProgress} from '../../components/PlaceProgress';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {useServices} from '../../contexts/services';
+import {useAwards, useStats} from '../../hooks/records/progress';
+import {useCoverage} from '../../hooks/records/visits';
+import {useFormat} from '../../hooks/useFormat';
+import {common} from '../../lib/commonMessages';
+import {colors} from '../../lib/theme';
+import {titles} from '../../navigation/titles';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {DailyChart} from './DailyChart';
+import {PeriodSwitch} from './PeriodSwitch';
+
+const m = defineMessages({
+  walks: {id: 'stats.walks', defaultMessage: 'Walks'},
+  dongs: {id: 'stats.dongs', defaultMessage: 'Dongs'},
+  daily: {id: 'stats.daily', defaultMessage: 'Daily distance'},
+  last30: {id: 'stats.last30', defaultMessage: 'Last 30 days'},
+  provinces: {id: 'stats.provinces', defaultMessage: 'Provinces'},
+  earned: {id: 'stats.earned', defaultMessage: '{count, number} earned'},
+});
+
+export function StatsScreen() {
+  const {t, km, duration, number} = useFormat();
+  const navigation = useAppNavigation();
+  const {provinces} = useServices().boundaries;
+  const [period, setPeriod] = useState<Period>('week');
+  // All three are read, so that switching never blanks the page.
+  const stats = {
+    week: useStats('week'),
+    month: useStats('month'),
+    all: useStats('all'),
+  }[period];
+  const coverage = useCoverage();
+  const awards = useAwards();
+  if (!stats || !coverage || !awards) return <Loading />;
+
+  return (
+    <Page>
+      <PeriodSwitch period={period} onChange={setPeriod} />
+      <Figures
+        items={[
+          [t(common.distance), km(stats.distanceM)],
+          [t(common.time), duration(stats.activeSec)],
+          [t(m.walks), number(stats.walkCount)],
+          [t(m.dongs), number(stats.dongCount)],
+        ]}
+      />
+      <Section
+        title={t(m.daily)}
+        note={period === 'all' ? t(m.last30) : undefined}
+      >
+        <DailyChart days={stats.days} />
+        <Row
+          leading={
+            <Icon name="military-tech" size={32} color={colors.accent} />
+          }
+          title={t(titles.Badges)}
+          detail={t(m.earned, {count: Object.keys(awards).length})}
+          onPress={() => navigation.navigate('Badges')}
+        />
+      </Section>
+      <Section title={t(m.provinces)}>
+        <View style={styles.provinces}>
+          {[...provinces]
+            .sort((a, b) => coverage.countIn(b) - coverage.countIn(a))
+            .map(place => (
+              <PlaceProgress
+                key={place.code}
+                place={place}
+                coverage={coverage}
+              />
+            ))}
+        </View>
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({provinces: {gap: 18}});

@@ -1,0 +1,105 @@
+import {Image} from 'expo-image';
+import {defineMessages} from 'react-intl';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {MAX_PHOTOS} from '../../../core/storage/photos';
+import type {PhotoOrigin} from '../../../device/photos/picker';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Notice} from '../../components/Notice';
+import {Section} from '../../components/Section';
+import {SettingsNotice} from '../../components/SettingsNotice';
+import {useAddPhotos, usePhotos} from '../../hooks/records/photos';
+import {useFailureSheet} from '../../hooks/useFailureSheet';
+import {useFormat} from '../../hooks/useFormat';
+import {colors, pressed} from '../../lib/theme';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+
+const m = defineMessages({
+  title: {id: 'photos.title', defaultMessage: 'Photos'},
+  photo: {id: 'photos.photo', defaultMessage: 'Photo {number}'},
+  library: {id: 'photos.library', defaultMessage: 'Library'},
+  camera: {id: 'photos.camera', defaultMessage: 'Camera'},
+  denied: {
+    id: 'photos.denied',
+    defaultMessage: 'To take photos, allow camera access in settings.',
+  },
+  failed: {
+    id: 'photos.failed',
+    defaultMessage:
+      '{count, plural, one {# photo} other {# photos}} could not be added.',
+  },
+  pickerFailed: {
+    id: 'photos.pickerFailed',
+    defaultMessage: 'Photos could not be added',
+  },
+  overLimit: {
+    id: 'photos.overLimit',
+    defaultMessage: 'A walk holds {limit} photos, so the rest were left out.',
+  },
+});
+
+export function Photos({walkId}: {walkId: string}) {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
+  const photos = usePhotos(walkId);
+  const add = useAddPhotos(walkId);
+  const onError = useFailureSheet(m.pickerFailed);
+  if (!photos) return null;
+
+  const outcome = add.data === 'denied' ? undefined : add.data;
+  const adding = (origin: PhotoOrigin) => ({
+    label: t(m[origin]),
+    isBusy: add.isPending && add.variables === origin,
+    disabled: add.isPending,
+    onPress: () => add.mutate(origin, {onError}),
+  });
+
+  return (
+    <Section title={t(m.title)} note={`${photos.length} / ${MAX_PHOTOS}`}>
+      {photos.length > 0 && (
+        <View style={styles.grid}>
+          {photos.map((photo, index) => (
+            <Pressable
+              key={photo.id}
+              role="button"
+              aria-label={t(m.photo, {number: index + 1})}
+              onPress={() => navigation.navigate('Photo', {walkId, photo})}
+              style={state => [styles.cell, state.pressed && pressed]}
+            >
+              {/* Not cached on disk, where a copy would outlive the photo. */}
+              <Image
+                accessibilityLabel=""
+                source={photo.uri}
+                cachePolicy="memory"
+                style={styles.thumbnail}
+              />
+            </Pressable>
+          ))}
+        </View>
+      )}
+      {add.data === 'denied' && <SettingsNotice text={t(m.denied)} />}
+      {!!outcome?.failed && (
+        <Notice text={t(m.failed, {count: outcome.failed})} />
+      )}
+      {outcome?.isOverLimit && (
+        <Notice text={t(m.overLimit, {limit: MAX_PHOTOS})} />
+      )}
+      {photos.length < MAX_PHOTOS && (
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            icon="photo-library"
+            {...adding('library')}
+          />
+          <Button kind="secondary" icon="photo-camera" {...adding('camera')} />
+        </ButtonRow>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -3},
+  cell: {width: '33.33%', aspectRatio: 1, padding: 3},
+  thumbnail: {flex: 1, borderRadius: 10, backgroundColor: colors.panel},
+});

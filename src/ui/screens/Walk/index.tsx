@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Figures} from '../../components/Figures';
+import {Loading} from '../../components/Loading';
+import {Page} from '../../components/Page';
+import {RoundButton} from '../../components/RoundButton';
+import {Section} from '../../components/Section';
+import {useWalk} from '../../hooks/records/walks';
+import {useFormat} from '../../hooks/useFormat';
+import {common} from '../../lib/commonMessages';
+import {Header} from '../../navigation/Header';
+import type {ScreenProps} from '../../navigation/routes';
+import {titles} from '../../navigation/titles';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {MemoField} from './MemoField';
+import {NewDongs} from './NewDongs';
+import {Photos} from './Photos';
+import {RouteMap} from './RouteMap';
+import {useMemoDraft, type MemoDraft} from './useMemoDraft';
+
+export function WalkSummaryScreen(props: ScreenProps<'WalkSummary'>) {
+  const {t} = useFormat();
+  const {walkId} = props.route.params;
+  const memo = useMemoDraft(walkId);
+  const goHome = () => props.navigation.popTo('Tabs', {screen: 'Home'});
+  return (
+    <WalkRecord
+      title={t(titles.WalkSummary)}
+      walkId={walkId}
+      memo={memo}
+      dock={<Button label={t(common.save)} onPress={() => memo.save(goHome)} />}
+    />
+  );
+}
+
+export function WalkDetailScreen(props: ScreenProps<'WalkDetail'>) {
+  const {t} = useFormat();
+  const {walkId} = props.route.params;
+  const memo = useMemoDraft(walkId);
+  return (
+    <WalkRecord title={t(titles.WalkDetail)} walkId={walkId} memo={memo} />
+  );
+}
+
+type Props = {title: string; walkId: string; memo: MemoDraft; dock?: ReactNode};
+
+function WalkRecord({title, walkId, memo, dock}: Props) {
+  const {t, km, duration, dateTime} = useFormat();
+  const navigation = useAppNavigation();
+  const walk = useWalk(walkId);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header
+        title={title}
+        onBack={() => navigation.goBack()}
+        action={
+          <RoundButton
+            isFlat
+            icon="delete-outline"
+            label={t(common.delete)}
+            onPress={() => navigation.navigate('DeleteWalk', {walkId})}
+          />
+        }
+      />
+      {walk ? (
+        <Page dock={dock}>
+          <RouteMap walkId={walkId} />
+          <Section title={dateTime(walk.startedLocal)}>
+            <Figures
+              items={[
+                [t(common.distance), km(walk.distanceM)],
+                [t(common.time), duration(walk.activeSec)],
+              ]}
+            />
+          </Section>
+          <NewDongs walkId={walkId} />
+          <MemoField memo={memo} />
+          <Photos walkId={walkId} />
+        </Page>
+      ) : (
+        <Loading />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({screen: {flex: 1}});

@@ -1,0 +1,58 @@
+import {defineMessages} from 'react-intl';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {useLiveWalk} from '../../contexts/liveWalk';
+import {useDeleteWalk} from '../../hooks/records/deletion';
+import {useEndWalk} from '../../hooks/useEndWalk';
+import {useFormat} from '../../hooks/useFormat';
+import type {ScreenProps} from '../../navigation/routes';
+
+const m = defineMessages({
+  title: {id: 'endWalk.title', defaultMessage: 'End this walk?'},
+  body: {
+    id: 'endWalk.body',
+    defaultMessage: 'Recording stops and the walk is saved.',
+  },
+  shortBody: {
+    id: 'endWalk.shortBody',
+    defaultMessage:
+      'There is no route yet. You can save the walk or discard it.',
+  },
+  end: {id: 'endWalk.end', defaultMessage: 'End walk'},
+  discard: {id: 'endWalk.discard', defaultMessage: 'Discard walk'},
+});
+
+export function EndWalkSheet({route}: ScreenProps<'EndWalk'>) {
+  const {walkId} = route.params;
+  const {t} = useFormat();
+  const isShort = useLiveWalk(
+    ({walk}) => walk !== null && walk.rules.acceptedCount < 2,
+  );
+  const end = useEndWalk(walkId, 'now');
+  const discard = useDeleteWalk(walkId);
+
+  return (
+    <Sheet
+      icon="flag"
+      title={t(m.title)}
+      body={t(isShort ? m.shortBody : m.body)}
+      isBusy={end.isPending || discard.isPending}
+    >
+      <Button
+        label={t(m.end)}
+        isBusy={end.isPending}
+        disabled={discard.isPending}
+        onPress={end.mutate}
+      />
+      {isShort && (
+        <Button
+          kind="dangerOutline"
+          label={t(m.discard)}
+          isBusy={discard.isPending}
+          disabled={end.isPending}
+          onPress={discard.mutate}
+        />
+      )}
+    </Sheet>
+  );
+}

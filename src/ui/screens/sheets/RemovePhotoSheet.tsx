@@ -1,0 +1,31 @@
+import {defineMessages} from 'react-intl';
+import {useRemovePhoto} from '../../hooks/records/photos';
+import {useFailureSheet} from '../../hooks/useFailureSheet';
+import {common} from '../../lib/commonMessages';
+import type {ScreenProps} from '../../navigation/routes';
+import {DeleteSheet} from './DeleteSheet';
+
+const m = defineMessages({
+  title: {id: 'removePhoto.title', defaultMessage: 'Remove this photo?'},
+  body: {
+    id: 'removePhoto.body',
+    defaultMessage:
+      'This app’s copy is deleted. Your photo library is not changed.',
+  },
+  confirm: {id: 'removePhoto.confirm', defaultMessage: 'Remove'},
+});
+
+export function RemovePhotoSheet(props: ScreenProps<'RemovePhoto'>) {
+  const {walkId, photo} = props.route.params;
+  const {mutate, isPending} = useRemovePhoto(walkId);
+  const onError = useFailureSheet(common.deleteFailed);
+  // Closes this sheet and the photo beneath it.
+  const onSuccess = () => props.navigation.pop(2);
+  return (
+    <DeleteSheet
+      messages={m}
+      isBusy={isPending}
+      onConfirm={() => mutate(photo, {onSuccess, onError})}
+    />
+  );
+}

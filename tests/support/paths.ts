@@ -1,0 +1,72 @@
+import type {Dong} from '../../src/core/boundaries/pack';
+import {metresBetween, type Place} from '../../src/core/geo';
+import type {Fix} from '../../src/core/recording/fix';
+
+const METRES_PER_DEGREE = 111_195;
+
+export const placeOf = ({centre: [lon, lat]}: Dong): Place => ({lon, lat});
+
+export function offset(from: Place, eastM: number, northM = 0): Place {
+  const shrink = Math.cos((from.lat * Math.PI) / 180);
+  return {
+    lat: from.lat + northM / METRES_PER_DEGREE,
+    lon: from.lon + eastM / (METRES_PER_DEGREE * shrink),
+  };
+}
+
+export const fixAt = ({lon, lat}: Place, t: number, accuracyM = 5): Fix => ({
+  lon,
+  lat,
+  t,
+  accuracyM,
+});
+
+/** `count` fixes heading east: by default 15 m and 10 s apart, a brisk walk. */
+export function stroll(
+  from: Place,
+  startAt: number,
+  count: number,
+  {stepM = 15, stepMs = 10_000} = {},
+): Fix[] {
+  return Array.from({length: count}, (_, step) =>
+    fixAt(offset(from, step * stepM), startAt + step * stepMs),
+  );
+}
+
+/** One fix at each place, timed slowly enough for all to be accepted. */
+export function tour(places: Place[], startAt: number): Fix[] {
+  let t = startAt;
+  return places.map((place, index) => {
+    const metres = metresBetween(places[index - 1] ?? place, place);
+    t += 1000 + Math.round((metres / 5) * 1000);
+    return fixAt(place, t);
+  });
+}
+
+/** A repeatable stand-in for Math.random (mulberry32). */
+export function seededRandom(seed: number) {
+  return () => {
+    seed = (seed + 0x6d2b79f5) | 0;
+    let mixed = Math.imul(seed ^ (seed >>> 15), seed | 1);
+    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
+    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
+
+/** A wandering walk at about 1.3 m/s with a fix every 3 s, a few of them inaccurate. */
+export function wander(
+  from: Place,
+  startAt: number,
+  count: number,
+  random: () => number,
+): Fix[] {
+  let heading = random() * 2 * Math.PI;
+  let here = from;
+  return Array.from({length: count}, (_, step) => {
+    heading += (random() - 0.5) * 0.3;
+    here = offset(here, 3.9 * Math.sin(heading), 3.9 * Math.cos(heading));
+    const accuracyM = random() < 0.03 ? 45 : 4 + random() * 12;
+    const seen = offset(here, random() * 2 - 1, random() * 2 - 1);
+    return fixAt(seen, startAt + step * 3000, accuracyM);
+  });
+}
