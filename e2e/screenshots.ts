@@ -8,19 +8,11 @@ import {allDongs, CITY_HALL, dongsNearest, visiting} from './support/seeds';
 
 const FOLDER = '.cache/screenshots';
 
-/** Browsers do not pass the system's text size to the app, so this doubles it in place. */
+/** What the browser's own text-size setting does. */
 function doubleText() {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir], textarea')]
-    .filter(text => !text.dataset.isDoubled && text.ariaHidden !== 'true')
-    .filter(text => !text.closest('[role=tablist], [data-testid=card-preview]'))
-    .map(text => ({text, style: {...getComputedStyle(text)}}));
-  for (const {text, style} of texts) {
-    const size = parseFloat(style.fontSize);
-    const scale = size >= 44 ? 1.3 : size >= 28 ? 1.5 : 2;
-    text.dataset.isDoubled = 'yes';
-    text.style.fontSize = `${size * scale}px`;
-    text.style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
-  }
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('html {font-size: 200%}');
+  document.adoptedStyleSheets = [sheet];
 }
 
 async function shoot({page}: App, name: string) {
@@ -37,11 +29,10 @@ for (const locale of ['en', 'ko']) {
 
     test('320 pt with 200% text', async ({app, page}) => {
       await page.setViewportSize({width: 320, height: 568});
-      await visitEveryScreen(app, async name => {
-        await page.evaluate(doubleText);
-        await page.waitForTimeout(700);
-        await shoot(app, `${locale}-large/${name}`);
-      });
+      await page.addInitScript(doubleText);
+      await visitEveryScreen(app, name =>
+        shoot(app, `${locale}-large/${name}`),
+      );
     });
 
     for (const count of [1, 36, allDongs.length]) {

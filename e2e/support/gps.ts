@@ -25,6 +25,16 @@ export function installScriptedGps() {
   };
   navigator.geolocation.clearWatch = () => (watcher = null);
 
+  // The recorder is done when its SQLite worker has been quiet for a moment.
+  let queriedAt = 0;
+  window.Worker = class extends Worker {
+    postMessage(message: {type?: string}, options?: never) {
+      if (message.type === 'exec') queriedAt = performance.now();
+      super.postMessage(message, options);
+    }
+  };
+  const wait = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
+
   window.gps = {
     isWatching: () => watcher !== null,
     skip(ms) {
@@ -38,8 +48,9 @@ export function installScriptedGps() {
           timestamp: t,
           coords: {latitude: lat, longitude: lon, accuracy: accuracyM},
         } as GeolocationPosition);
-        await new Promise(resolve => setTimeout(resolve));
       }
+      do await wait(200);
+      while (performance.now() - queriedAt < 600);
     },
   };
 }

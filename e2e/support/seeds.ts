@@ -25,14 +25,14 @@ export const visiting = (dongs = allDongs) =>
 /** A believable season: mostly walks around central Seoul, and some trips. */
 export function season() {
   const random = seededRandom(7);
-  const home = dongsNearest(CITY_HALL, 70);
+  const home = dongsNearest(CITY_HALL, 200);
   const pick = (dongs: typeof home) =>
     placeOf(dongs[Math.floor(random() * dongs.length)]!);
   return Array.from({length: 60}, (_, day) => {
-    const isTrip = day % 5 < 2 && day < 55;
+    const isTrip = day % 5 < 3 && day < 55;
     const from = day === 59 ? CITY_HALL : pick(isTrip ? allDongs : home);
-    const startAt = Date.now() - (59.2 - day + random() / 8) * DAY_MS;
-    const count = 500 + Math.floor(random() * 800);
+    const startAt = Date.now() - (59.22 - day + random() / 8) * DAY_MS;
+    const count = 400 + Math.floor(random() * 600);
     return wander(from, Math.round(startAt), count, random);
   });
 }

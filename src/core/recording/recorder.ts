@@ -46,10 +46,15 @@ export async function openRecorder(parts: Parts) {
   let isInherited = walk?.state === 'recording';
 
   const queue = pLimit(1);
+  /** `now` is the time of the call, however long the command waits its turn. */
   const command =
-    <Args extends unknown[], Result>(run: (...args: Args) => Promise<Result>) =>
-    (...args: Args) =>
-      queue(() => run(...args));
+    <Args extends unknown[], Result>(
+      run: (now: number, ...args: Args) => Promise<Result>,
+    ) =>
+    (...args: Args) => {
+      const now = clock.now();
+      return queue(() => run(now, ...args));
+    };
 
   const describe = (update?: Partial<RecorderUpdate>): RecorderUpdate => ({
     walk,
@@ -69,10 +74,10 @@ export async function openRecorder(parts: Parts) {
     isInherited && time - walk!.aliveAt > MAX_GAP_MS;
 
   /** Saves the waiting fixes together with a change. */
-  async function commit(change?: (draft: Draft) => void) {
+  async function commit(now: number, change?: (draft: Draft) => void) {
     if (!walk) throw new Error('No walk is in progress.');
     const draft = new Draft(walk, boundaries);
-    const backAt = unsaved[0] ? batchStart(unsaved[0]) : clock.now();
+    const backAt = unsaved[0] ? batchStart(unsaved[0]) : now;
     if (diedBefore(backAt)) {
       draft.pause({interrupted: true});
       if (unsaved.length) draft.resume(backAt, {keepsEarlierFixes: true});
@@ -119,49 +124,45 @@ export async function openRecorder(parts: Parts) {
   }
 
   /** Resolves once the fixes are on disk, or are kept for another try. */
-  function record(fixes: Fix[]) {
-    const receivedAt = clock.now();
-    return queue(async () => {
-      if (walk?.state !== 'recording') return stopSource();
-      if (!fixes.length) return;
-      unsaved.push({fixes, receivedAt});
-      await commit().catch(() => publish());
-    });
-  }
+  const record = command(async (now, fixes: Fix[]) => {
+    if (walk?.state !== 'recording') return stopSource();
+    if (!fixes.length) return;
+    unsaved.push({fixes, receivedAt: now});
+    await commit(now).catch(() => publish());
+  });
 
   return {
     record,
 
     /** Does nothing if a walk is open already. */
-    start: command(async () => {
+    start: command(async now => {
       if (walk) return;
       await withSource(async () => {
-        const {edition} = boundaries;
-        const first = {id: parts.newId(), now: clock.now(), edition};
+        const first = {id: parts.newId(), now, edition: boundaries.edition};
         walk = await db.write(sql => insertWalk(sql, first));
         publish();
       });
     }),
 
-    pause: command(async () => {
-      await commit(draft => {
-        draft.liveUntil(clock.now());
+    pause: command(async now => {
+      await commit(now, draft => {
+        draft.liveUntil(now);
         draft.pause({interrupted: false});
       });
       await stopSource();
     }),
 
     /** Also restarts the updates of a walk that is recording, and then cuts nothing. */
-    resume: command(() =>
+    resume: command(now =>
       withSource(async () => {
         if (walk?.state === 'recording' && !isInherited) return;
-        await commit(draft => draft.resume(clock.now()));
+        await commit(now, draft => draft.resume(now));
       }),
     ),
 
-    end: command(async (at: 'now' | 'lastSignOfLife' = 'now') => {
-      await commit(draft => {
-        if (at === 'now') draft.liveUntil(clock.now());
+    end: command(async (now, at: 'now' | 'lastSignOfLife' = 'now') => {
+      await commit(now, draft => {
+        if (at === 'now') draft.liveUntil(now);
         draft.end();
       });
       await stopSource();
@@ -171,20 +172,21 @@ export async function openRecorder(parts: Parts) {
      * For when someone opens the app. A walk that has been dead for long waits
      * for their answer, so that fixes from wherever they are now do not join it.
      */
-    holdIfInterrupted: command(async () => {
-      if (unsaved.length || !diedBefore(clock.now())) return;
-      await commit();
+    holdIfInterrupted: command(async now => {
+      if (unsaved.length || !diedBefore(now)) return;
+      await commit(now);
       await stopSource();
     }),
 
     /** A sign of life while no fixes come. It also retries unsaved ones. */
-    heartbeat: command(async () => {
-      if (walk?.state !== 'recording' || isInherited) return;
-      await commit(draft => draft.liveUntil(clock.now())).catch(() => {});
+    heartbeat: command(async now => {
+      if (walk?.state !== 'recording') return;
+      if (isInherited && !unsaved.length) return;
+      await commit(now, draft => draft.liveUntil(now)).catch(() => {});
     }),
 
     /** Deletes any walk; for the open one, that is discarding it. */
-    deleteWalk: command((id: string) =>
+    deleteWalk: command((_, id: string) =>
       forget(sql => deleteWalk(sql, boundaries, id)),
     ),
 
@@ -193,6 +195,7 @@ export async function openRecorder(parts: Parts) {
     /** The first update holds the whole route so far, unless that is not wanted. */
     watch: command(
       async (
+        _,
         listener: (update: RecorderUpdate) => void,
         {withRoute}: {withRoute: boolean},
       ) => {

@@ -6,23 +6,22 @@ const STATUS = {
   denied: 'denied',
 } as const;
 
-async function check(): Promise<LocationStatus> {
-  const {state} = await navigator.permissions.query({name: 'geolocation'});
-  return STATUS[state];
-}
+const permission = () => navigator.permissions.query({name: 'geolocation'});
 
-function request(): Promise<LocationStatus> {
-  return new Promise(resolve =>
+const check = async () => STATUS[(await permission()).state];
+
+/** Asking for a position is the only way to show the prompt. */
+async function request(): Promise<LocationStatus> {
+  const status = await permission();
+  return new Promise(resolve => {
+    // The answer can come long before any position does.
+    status.onchange = () => resolve(STATUS[status.state]);
     navigator.geolocation.getCurrentPosition(
       () => resolve('whileUsing'),
-      error =>
-        resolve(
-          error.code === error.PERMISSION_DENIED ? 'denied' : 'whileUsing',
-        ),
-      // Only the prompt is wanted, not a position. At 0 there is no prompt.
-      {timeout: 1},
-    ),
-  );
+      ({code, PERMISSION_DENIED}) =>
+        resolve(code === PERMISSION_DENIED ? 'denied' : 'whileUsing'),
+    );
+  });
 }
 
 export const locationAccess: LocationAccess = {

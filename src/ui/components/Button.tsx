@@ -4,6 +4,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {colors, floating, pressed, TARGET} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -21,6 +22,8 @@ type Props = {
 export function Button(props: Props) {
   const {label, onPress, kind = 'primary', icon, isBusy, disabled} = props;
   const {color, ...look} = KINDS[kind];
+  // Large text needs the room of the icon and the padding.
+  const isTextLarge = useIsTextLarge();
   return (
     <Pressable
       role="button"
@@ -31,6 +34,7 @@ export function Button(props: Props) {
       style={state => [
         styles.button,
         look,
+        isTextLarge && styles.tight,
         props.style,
         (state.pressed || disabled) && pressed,
       ]}
@@ -38,7 +42,7 @@ export function Button(props: Props) {
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} color={color} size={22} />
+        icon && !isTextLarge && <Icon name={icon} color={color} size={22} />
       )}
       <Text variant="strong" color={color} style={styles.label}>
         {label}
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  tight: {paddingHorizontal: 8},
   label: {flexShrink: 1, textAlign: 'center'},
 });

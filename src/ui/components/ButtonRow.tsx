@@ -13,6 +13,6 @@ export function ButtonRow({children}: {children: ReactNode}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-  cell: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+  row: {flexDirection: 'row', flexWrap: 'wrap', margin: -6},
+  cell: {flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: 6},
 });

@@ -16,6 +16,6 @@ export function Figures({items}: {items: [label: string, value: string][]}) {
 }
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 16},
-  figure: {flexGrow: 1, minWidth: '46%', maxWidth: '100%'},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 16},
+  figure: {flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingRight: 8},
 });

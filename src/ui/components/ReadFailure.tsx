@@ -1,3 +1,4 @@
+import {getErrorMessage} from 'react-error-boundary';
 import {defineMessages} from 'react-intl';
 import {useFormat} from '../hooks/useFormat';
 import {common} from '../lib/commonMessages';
@@ -22,7 +23,7 @@ export function ReadFailure(props: {error: unknown; onRetry: () => void}) {
   return (
     <FullScreenMessage icon="error-outline" title={t(m.title)} body={t(m.body)}>
       <Text variant="caption" selectable>
-        {props.error instanceof Error && props.error.message}
+        {getErrorMessage(props.error)}
       </Text>
       <Button label={t(common.retry)} onPress={props.onRetry} />
     </FullScreenMessage>

@@ -17,7 +17,7 @@ export const colors = {
   warning: '#7A4A00',
   warningTint: '#FFF3D6',
   scrim: 'rgba(31, 26, 30, 0.5)',
-  water: '#DCE8EE',
+  water: '#CFE1EA',
   land: '#FCFAF6',
   coast: '#B5ABA4',
 };

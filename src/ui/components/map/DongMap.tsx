@@ -69,8 +69,8 @@ function SizedMap(props: Props & {size: Size}) {
   });
   const sources = useMapSources(boundaries, view.regions, props);
   const labels = useMemo(
-    () => chooseLabels(boundaries, visited, view.camera, size),
-    [boundaries, visited, view.camera, size],
+    () => chooseLabels(boundaries, visited, view.camera, size, insets),
+    [boundaries, visited, view.camera, size, insets],
   );
 
   return (

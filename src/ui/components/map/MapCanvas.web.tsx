@@ -166,6 +166,7 @@ function Pin({map, label}: {map: MapLibre; label: Label}) {
     const pin = document.createElement('div');
     pin.style.cssText = 'display: flex; pointer-events: none';
     pin.ariaHidden = 'true';
+    pin.role = 'none';
     return pin;
   });
   const [lon, lat] = label.at;

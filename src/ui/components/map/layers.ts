@@ -176,7 +176,7 @@ export const SOURCE_LAYERS = {
       'dots',
       WALKED,
       [WALKED_COLOR, byZoom(5.5, DOT_RADIUS, 8, ['+', DOT_RADIUS, 1.2], 11, 7)],
-      [colors.ground, byZoom(5.5, ['*', DOT_RADIUS, 0.15], 11, 1.5)],
+      [colors.ground, byZoom(7, 0, 11, 1.5)],
       {maxzoom: CLOSE_ZOOM},
     ),
   ],

@@ -14,7 +14,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {FirstVisitToast} from './FirstVisitToast';
 import {SignalPill} from './SignalPill';
 
-const FOLLOW_ZOOM = 14;
+const FOLLOW_ZOOM = 13.6;
 
 const m = defineMessages({
   recentre: {id: 'activeWalk.recentre', defaultMessage: 'Recentre'},

@@ -42,8 +42,8 @@ export function ActiveWalkScreen({navigation}: ScreenProps<'ActiveWalk'>) {
         style={styles.panel}
         contentContainerStyle={styles.facts}
       >
-        <CurrentDong />
         <LiveFigures />
+        <CurrentDong />
         <Warnings />
       </ScrollView>
       <Dock>

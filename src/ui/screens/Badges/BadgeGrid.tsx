@@ -1,8 +1,9 @@
 import {defineMessages} from 'react-intl';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {badgeId, type Badge} from '../../../core/progress/badges';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {colors} from '../../lib/theme';
 import {Medal} from './Medal';
 
@@ -20,8 +21,7 @@ type Props = {badges: Badge[]; awards: Record<string, number>};
 
 export function BadgeGrid({badges, awards}: Props) {
   const {t, date} = useFormat();
-  const {fontScale} = useWindowDimensions();
-  const width = fontScale > 1.3 ? '50%' : '33.33%';
+  const width = useIsTextLarge() ? '50%' : '33.33%';
 
   return (
     <View style={styles.grid}>

@@ -34,11 +34,11 @@ export function Overview() {
         <Text variant="strong" role="heading">
           {t(common.dongsWalked)}
         </Text>
-        <Text variant="title" color={colors.secondary} style={styles.count}>
-          <Text variant="display" color={colors.accent}>
-            {count === undefined ? '–' : number(count)}
-          </Text>{' '}
-          {t(m.outOf, {total})}
+        <Text variant="display" color={colors.accent}>
+          {count === undefined ? '–' : number(count)}{' '}
+          <Text variant="title" color={colors.secondary} style={styles.total}>
+            {t(m.outOf, {total})}
+          </Text>
         </Text>
         <ProgressBar percent={share} />
       </View>
@@ -57,5 +57,5 @@ export function Overview() {
 const styles = StyleSheet.create({
   overview: {paddingTop: 28, gap: 24},
   tally: {gap: 8},
-  count: {lineHeight: 52},
+  total: {letterSpacing: 0, lineHeight: undefined},
 });

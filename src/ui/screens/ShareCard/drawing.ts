@@ -8,13 +8,15 @@ import {countryShot} from '../../components/map/shots';
 /** The card's size in pixels, and the units of everything drawn on it. */
 export const CARD = {width: 1080, height: 1350};
 
-const TEXT_ROOM = {top: 235, bottom: 70};
+const TEXT_ROOM = {top: 235, bottom: 90};
+const ISLAND_NAME_ROOM = 50;
 /** The card is about three times as wide as the map on a phone. */
 const DOT_SCALE = 2.7;
 
 /** SVG paths of the country and of the walked dongs. */
 export function drawCountry(boundaries: Boundaries, dongs: Iterable<Dong>) {
-  const camera = frame(countryShot(boundaries), CARD, TEXT_ROOM, MIN_ZOOM);
+  const room = {...CARD, width: CARD.width - 2 * ISLAND_NAME_ROOM};
+  const camera = frame(countryShot(boundaries), room, TEXT_ROOM, MIN_ZOOM);
   const place = (position: LonLat) => toScreen(position, camera, CARD);
   const pair = ({x, y}: {x: number; y: number}) =>
     `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;

@@ -1,6 +1,7 @@
 import {defineMessages} from 'react-intl';
 import {StyleSheet, TextInput} from 'react-native';
 import {MAX_MEMO_LENGTH, memoLength} from '../../../core/storage/walks';
+import {MANUAL_FONT_SCALE} from '../../../device/fontScale';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {useFormat} from '../../hooks/useFormat';
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: 12,
     fontFamily: fonts.regular,
-    fontSize: 17,
+    fontSize: 17 * MANUAL_FONT_SCALE,
     color: colors.ink,
     textAlignVertical: 'top',
   },

@@ -1,0 +1,189 @@
+import {expect} from '@playwright/test';
+import {offset, stroll} from '../tests/support/paths';
+import {boundaries, test} from './support/app';
+import {mapOn} from './support/map';
+import {CITY_HALL} from './support/seeds';
+
+const dongAt = ({lon, lat}) => boundaries.dongAt(lon, lat);
+const filledCodes = async map =>
+  [
+    ...new Set(
+      (await map.drawn('dong-fills').catch(() => [])).map(({code}) => code),
+    ),
+  ].sort();
+
+test("a walk across a real border, on the browser's own geolocation", async ({
+  app,
+  page,
+  context,
+}) => {
+  let metres = 0;
+  while (dongAt(offset(CITY_HALL, 0, metres)) === dongAt(CITY_HALL)) metres--;
+  const [from, to] = [4, -4].map(side => offset(CITY_HALL, 0, metres + side));
+  const moveTo = ({lon, lat}) =>
+    context.setGeolocation({longitude: lon, latitude: lat, accuracy: 5});
+  const both = [from, to].map(place => dongAt(place).code).sort();
+
+  await context.grantPermissions(['geolocation']);
+  await app.open();
+  await app.startWalk();
+  await moveTo(from);
+  await expect(app.text(`First time in ${dongAt(from).name}`)).toBeVisible();
+  // By the time the toast has gone, 8 m is a walker's pace.
+  await expect(app.text(/^First time/)).toBeHidden();
+  await moveTo(to);
+  await expect(app.text(`First time in ${dongAt(to).name}`)).toBeVisible();
+  await expect.poll(() => filledCodes(mapOn(page))).toEqual(both);
+
+  await app.endWalk();
+  await expect(app.text('2 new dongs')).toBeVisible();
+  await app.press('common.save');
+  await app.tab('title.map');
+  await expect.poll(() => filledCodes(mapOn(page))).toEqual(both);
+
+  await page.reload();
+  await app.tab('title.map');
+  await expect.poll(() => filledCodes(mapOn(page))).toEqual(both);
+});
+
+test('the live map follows the walker until it is dragged', async ({
+  app,
+  page,
+}) => {
+  const map = mapOn(page);
+  const lon = async () => (await map.centre())[0];
+  await app.openWithGps();
+  await app.startWalk();
+  await app.feed(t => stroll(CITY_HALL, t, 3));
+  await expect.poll(lon).toBeCloseTo(offset(CITY_HALL, 30).lon, 5);
+
+  await page.mouse.move(200, 250);
+  await page.mouse.down();
+  await page.mouse.move(100, 250, {steps: 5});
+  await page.mouse.up();
+  await map.settled();
+  const dragged = await lon();
+  await app.feed(t => stroll(offset(CITY_HALL, 45), t + 9000, 3));
+  expect(await lon()).toBe(dragged);
+
+  await app.press('activeWalk.recentre');
+  await expect.poll(lon).toBeCloseTo(offset(CITY_HALL, 75).lon, 5);
+});
+
+for (const [name, from, count, layer] of [
+  ['over the antimeridian', {lon: 179.999, lat: -16.8}, 20, 'route-tail-line'],
+  ['of one point', CITY_HALL, 1, 'route-tail-points'],
+]) {
+  test(`a route ${name} is framed closely`, async ({app, page}) => {
+    const fixes = stroll(from, Date.now() - 3_600_000, count).map(fix => ({
+      ...fix,
+      lon: fix.lon > 180 ? fix.lon - 360 : fix.lon,
+    }));
+    await app.seed([fixes]);
+    await app.open();
+    await app.text(/ km · /).click();
+
+    const map = mapOn(page);
+    await map.settled();
+    expect(await map.zoom()).toBe(15);
+    expect(await map.drawn(layer)).not.toEqual([]);
+  });
+}
+
+test('a memo and photos survive a reload, and Delete all removes them', async ({
+  app,
+  page,
+}) => {
+  const storedPhotos = () =>
+    page.evaluate(async () => {
+      const done = request =>
+        new Promise(
+          resolve => (request.onsuccess = () => resolve(request.result)),
+        );
+      const db = await done(indexedDB.open('walk-photos'));
+      return done(db.transaction('photos').objectStore('photos').count());
+    });
+  const filesHoldMemo = () =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      let text = '';
+      for await (const file of (
+        await root.getDirectoryHandle('expo-sqlite')
+      ).values()) {
+        text += await (await file.getFile()).text();
+      }
+      return text.includes('벚꽃');
+    });
+
+  await app.seed([stroll(CITY_HALL, Date.now() - 3_600_000, 5)]);
+  await app.open();
+  await app.text(/ km · /).click();
+  await page.getByRole('textbox').fill('벚꽃 👨‍👩‍👧 <b>길</b>');
+  const chooser = page.waitForEvent('filechooser');
+  await app.press('photos.library');
+  await (
+    await chooser
+  ).setFiles([
+    {name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no')},
+    {name: 'good.png', mimeType: 'image/png', buffer: await page.screenshot()},
+  ]);
+  await expect(app.text('1 photo could not be added.')).toBeVisible();
+
+  await page.reload();
+  await app.text(/ km · /).click();
+  await expect(page.getByRole('textbox')).toHaveValue('벚꽃 👨‍👩‍👧 <b>길</b>');
+  const image = page.getByRole('button', {name: 'Photo 1'}).locator('img');
+  await image.scrollIntoViewIfNeeded();
+  await expect(image).toHaveJSProperty('naturalWidth', 390);
+  expect([await storedPhotos(), await filesHoldMemo()]).toEqual([1, true]);
+
+  await app.press('title.back');
+  await app.tab('title.settings');
+  await app.press('settings.deleteAll');
+  await app.press('deleteAll.confirm');
+  await app.press('deleteAll.lastConfirm');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect([await storedPhotos(), await filesHoldMemo()]).toEqual([0, false]);
+});
+
+test('the demo fills dongs and leaves the real records alone', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.press('demo.enter');
+  await expect
+    .poll(async () => (await filledCodes(mapOn(page))).length, {
+      timeout: 60_000,
+    })
+    .toBeGreaterThan(2);
+
+  await app.press('demo.leave');
+  await expect(app.text('0 / 3,558 dongs')).toBeVisible();
+  await page.reload();
+  await expect(app.text('No walks yet')).toBeVisible();
+});
+
+test('a second tab is told so, and can take over', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Already open in another tab')).toBeVisible();
+
+  await page.close();
+  await second.getByRole('button', {name: 'Retry'}).click();
+  await expect(second.getByText('No walks yet')).toBeVisible();
+});
+
+test('a walk is recorded with the browser offline', async ({app, context}) => {
+  await app.openWithGps();
+  await context.setOffline(true);
+  await app.startWalk();
+  await app.feed(t => stroll(CITY_HALL, t, 5));
+  await app.endWalk();
+  await expect(app.text('0.06 km')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import fs from 'node:fs';
+import {connectNodeSqlite} from '../../../scripts/lib/nodeSqlite';
+import {stroll} from '../../../tests/support/paths';
+import {openRecords, T0} from '../../../tests/support/records';
+import {scratchFolders} from '../../../tests/support/scratch';
+import {cell} from '../../../tests/support/standIn';
+import {insertWalk} from '../recording/openWalk';
+import {openDatabase} from './database';
+import {saveMemo} from './walks';
+
+const newFolder = scratchFolders();
+
+test('the database itself refuses a second open walk', async () => {
+  const {db, recorder} = await openRecords();
+  await recorder.start();
+  await expect(
+    db.write(sql => insertWalk(sql, {id: 'other', now: T0, edition: ''})),
+  ).rejects.toMatchObject({message: expect.stringContaining('one_open_walk')});
+});
+
+test('a file from a newer app is refused and kept', async () => {
+  const file = `${newFolder()}/walks.db`;
+  const {db, walk} = await openRecords({file});
+  await walk(stroll(cell(1), T0, 3));
+  await db.write(sql => sql.exec('PRAGMA user_version = 99'));
+  await db.close();
+  const bytes = fs.readFileSync(file);
+
+  await expect(openDatabase(connectNodeSqlite(file))).rejects.toThrow('newer');
+  expect(fs.readFileSync(file).equals(bytes)).toBe(true);
+});
+
+test('a memo stays text, in SQL and in the export', async () => {
+  const {db, walk, exported} = await openRecords();
+  await walk(stroll(cell(1), T0, 3));
+  const [{id}] = (await exported()).walks;
+  const memo = `["한강"]'); DROP TABLE walks; --\n\\ 👨‍👩‍👧 </script>`;
+
+  await db.write(sql => saveMemo(sql, id, memo, T0));
+  await expect(
+    db.write(sql => saveMemo(sql, id, '가'.repeat(1001), T0)),
+  ).rejects.toThrow('1000');
+  expect((await exported()).walks[0].memo).toBe(memo);
+});
+
+test('format 1, as first released, opens whole', async () => {
+  const connection = connectNodeSqlite(':memory:');
+  await connection.exec(fs.readFileSync('tests/formats/1.sql', 'utf8'));
+  const {exported, recorder, source} = await openRecords({connection});
+
+  const expected = JSON.parse(fs.readFileSync('tests/formats/1.json', 'utf8'));
+  const {walks, dongVisits} = await exported();
+  expect({walks, dongVisits}).toEqual(expected);
+
+  source.setTime(Date.parse(walks[1].updatedAt));
+  await recorder.end();
+  expect((await exported()).walks[1]).toMatchObject({
+    state: 'ended',
+    distanceM: walks[1].distanceM,
+  });
+});

@@ -1,0 +1,49 @@
+// expo-location's native module, as its Kotlin and Swift sources behave.
+
+const FRESH = {
+  isSwitchedOn: true,
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+  /** What the walker will answer to the prompts. */
+  answers: {foreground: 'granted', background: 'granted'},
+  prompts: [],
+  startError: null,
+  /** The task's options while updates run. */
+  running: null,
+};
+
+export const gps = {...FRESH};
+export const resetGps = () =>
+  Object.assign(gps, JSON.parse(JSON.stringify(FRESH)));
+
+const response = level => ({
+  status: gps[level],
+  granted: gps[level] === 'granted',
+  ios: {accuracy: gps.isPrecise ? 'full' : 'reduced'},
+});
+
+function request(level) {
+  if (gps[level] === 'undetermined') {
+    gps.prompts.push(level);
+    gps[level] = gps.answers[level];
+  }
+  return response(level);
+}
+
+export default {
+  hasServicesEnabledAsync: async () => gps.isSwitchedOn,
+  getForegroundPermissionsAsync: async () => response('foreground'),
+  getBackgroundPermissionsAsync: async () => response('background'),
+  requestForegroundPermissionsAsync: async () => request('foreground'),
+  requestBackgroundPermissionsAsync: async () => request('background'),
+  hasStartedLocationUpdatesAsync: async () => gps.running !== null,
+  async startLocationUpdatesAsync(taskName, options) {
+    if (gps.startError) throw new Error(gps.startError);
+    gps.running = {taskName, ...options};
+  },
+  async stopLocationUpdatesAsync() {
+    if (!gps.running) throw new Error('Task not found');
+    gps.running = null;
+  },
+};

@@ -1,0 +1,77 @@
+import {connectNodeSqlite} from '../../scripts/lib/nodeSqlite';
+import {expectConsistent} from '../support/invariants';
+import {stroll, tour} from '../support/paths';
+import {dump, openRecords, T0} from '../support/records';
+import {cell, cells, openStandIn} from '../support/standIn';
+
+const boundaries = openStandIn();
+const LATER = T0 + 86_400_000;
+
+/** Two ended walks that share dongs, over a connection that can fail one statement. */
+async function setUp() {
+  const real = connectNodeSqlite(':memory:');
+  const fuse = {left: Infinity};
+  const guard =
+    run =>
+    (...args) =>
+      fuse.left-- === 0 ? Promise.reject(new Error('injected')) : run(...args);
+  const connection = {
+    ...real,
+    exec: guard(real.exec),
+    query: guard(real.query),
+  };
+  const app = await openRecords({connection, boundaries});
+  await app.walk(tour(cells(1, 12), T0));
+  await app.walk(tour(cells(10, 4), T0 + 3_600_000));
+  app.source.setTime(LATER);
+
+  const state = async () =>
+    JSON.stringify(await dump(real)).replace(/[\da-f-]{36}/g, 'id');
+  return {...app, fuse, state};
+}
+
+const walking = async app => {
+  await app.recorder.start();
+  await app.feed(stroll(cell(20), LATER, 5));
+};
+const nextFixes = stroll(cell(20), LATER, 120).slice(5);
+
+test.each([
+  ['Start', async () => {}, app => app.recorder.start()],
+  ['a batch', walking, app => app.feed(nextFixes)],
+  ['Pause', walking, app => app.recorder.pause()],
+  ['End', walking, app => app.recorder.end()],
+  [
+    'Delete',
+    async app => (app.firstId = (await app.exported()).walks[0].id),
+    app => app.recorder.deleteWalk(app.firstId),
+  ],
+  ['Delete all', walking, app => app.recorder.deleteAll()],
+])(
+  'a failure at any statement of %s changes nothing',
+  async (_, prepare, act) => {
+    const clean = await setUp();
+    await prepare(clean);
+    clean.fuse.left = 1000;
+    await act(clean);
+    const statementCount = 1000 - clean.fuse.left;
+    const after = await clean.state();
+    expect(statementCount).toBeGreaterThan(2);
+
+    for (let statement = 0; statement < statementCount; statement++) {
+      const app = await setUp();
+      await prepare(app);
+      const before = await app.state();
+      const wasListening = app.source.isRunning;
+
+      app.fuse.left = statement;
+      await act(app).catch(() => {});
+      expect(await app.state()).toBe(before);
+      expect(app.source.isRunning).toBe(wasListening);
+
+      await act(app);
+      expect(await app.state()).toBe(after);
+      expectConsistent(await app.exported(), boundaries);
+    }
+  },
+);

@@ -1,0 +1,43 @@
+import {metresBetween} from '../../src/core/geo';
+
+/** The spec's invariants, and that all derived data equals a recompute from the points. */
+export function expectConsistent({walks, dongVisits}, boundaries) {
+  const visits = new Map();
+  const faults = [];
+
+  for (const walk of walks) {
+    let distanceM = 0;
+    let last;
+    const newDongCodes = [];
+    for (const point of walk.points) {
+      const dong = point.accepted && boundaries.dongAt(point.lon, point.lat);
+      if (point.dongCode !== (dong ? dong.code : null)) faults.push(point);
+      if (!point.accepted) continue;
+      if (point.accuracyM > 30 || point.segment < last?.segment) {
+        faults.push(point);
+      }
+      if (last?.segment === point.segment) {
+        const seconds = (Date.parse(point.t) - Date.parse(last.t)) / 1000;
+        const metres = metresBetween(last, point);
+        if (seconds > 120 || metres / seconds > 6.940001) faults.push(point);
+        distanceM += metres;
+      }
+      last = point;
+      if (dong && !visits.has(dong.code)) {
+        newDongCodes.push(dong.code);
+        visits.set(dong.code, {
+          dongCode: dong.code,
+          firstWalkId: walk.id,
+          firstAt: point.t,
+        });
+      }
+    }
+    expect(walk.distanceM).toBeCloseTo(distanceM, 4);
+    expect(walk.newDongCodes).toEqual(newDongCodes);
+    expect(walk.activeSec).toBeGreaterThanOrEqual(0);
+  }
+
+  expect(faults).toEqual([]);
+  expect(dongVisits).toEqual([...visits.values()]);
+  expect(walks.filter(walk => walk.state !== 'ended').length).toBeLessThan(2);
+}
