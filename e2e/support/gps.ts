@@ -28,7 +28,7 @@ export function installScriptedGps() {
   // The recorder is done when its SQLite worker has been quiet for a moment.
   let queriedAt = 0;
   window.Worker = class extends Worker {
-    postMessage(message: {type?: string}, options?: never) {
+    postMessage(message: {type?: string}, options?: object) {
       if (message.type === 'exec') queriedAt = performance.now();
       super.postMessage(message, options);
     }
@@ -50,7 +50,7 @@ export function installScriptedGps() {
         } as GeolocationPosition);
       }
       do await wait(200);
-      while (performance.now() - queriedAt < 600);
+      while (performance.now() - queriedAt < 1000);
     },
   };
 }

@@ -50,8 +50,10 @@ export function encodePack(dongs: SourceDong[], header: Header): Uint8Array {
     out.writeVarint(provinces.areaOf(dong));
   });
   writeTable(out, dongs, (record, dong, area) => {
-    writeDivision(record, dong, dongShapes[area]!);
+    record.writeString(dong.code);
+    writeCentre(record, dongShapes[area]!);
     record.writeVarint(districts.areaOf(dong));
+    record.writeString(dong.name);
   });
   writeAreas(out, dongShapes, dongs.map(districts.areaOf), dongMesh);
   writeAreas(out, districts.shapes, districts.firstDongs.map(provinces.areaOf));
@@ -65,7 +67,11 @@ function writeDivision(
   shape: Shape,
 ) {
   out.writeString(code);
+  writeCentre(out, shape);
   out.writeString(name);
+}
+
+function writeCentre(out: PbfWriter, shape: Shape) {
   for (const axis of innerPoint(shape)) out.writeSVarint(axis);
 }
 

@@ -80,7 +80,7 @@ export function innerPoint(shape: Shape): LonLat {
   const size = (rings: LonLat[][]) => Math.abs(signedArea(rings[0]!));
   const largest = shape.reduce((a, b) => (size(b) > size(a) ? b : a));
   const [x, y] = polylabel(largest, Math.sqrt(size(largest)) / 50);
-  return [Math.round(x!), Math.round(y!)];
+  return [Math.round(x), Math.round(y)];
 }
 
 function signedArea(ring: LonLat[]): number {

@@ -6,19 +6,18 @@ export function connectNodeSqlite(file: string): Connection {
   const db = new Sqlite(file);
   const statements = new Map<string, Sqlite.Statement>();
 
-  function query(sql: string, params: SqlValue[]) {
+  function prepared(sql: string) {
     const statement = statements.get(sql) ?? db.prepare(sql);
     statements.set(sql, statement);
-    if (statement.reader) return statement.all(params);
-    statement.run(params);
-    return [];
+    return statement;
   }
 
   const later = <T>(work: () => T) => Promise.resolve().then(work);
   return {
     exec: sql => later(() => void db.exec(sql)),
+    run: (sql, ...params) => later(() => void prepared(sql).run(params)),
     query: <Row>(sql: string, ...params: SqlValue[]) =>
-      later(() => query(sql, params) as Row[]),
+      later(() => prepared(sql).all(params) as Row[]),
     close: () => later(() => void db.close()),
   };
 }

@@ -27,13 +27,13 @@ export async function openScriptedRecorder(
     source,
     recorder,
     /** Moves the clock up to the batch's newest fix, and records the batch. */
-    async feed(fixes: Fix[]) {
+    feed: async (fixes: Fix[]) => {
       source.setTime(
         fixes.reduce((t, fix) => Math.max(t, fix.t), source.now()),
       );
       await recorder.record(fixes);
     },
-    async exportJson() {
+    exportJson: async () => {
       let json = '';
       await exportRecords(db, {
         exportedAt: source.now(),

@@ -40,6 +40,9 @@ function parseFixLog(bytes: Buffer): Fix[] {
     });
   if (!fixes.length)
     throw new Error(`line ${line}: no fixes follow the header`);
+  if (fixes.every(fix => fix.accuracyM === null)) {
+    throw new Error(`line ${line}: the accuracyM column is empty`);
+  }
   return fixes;
 }
 

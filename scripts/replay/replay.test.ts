@@ -41,6 +41,10 @@ test.each([
 test.each([
   ['line 1: expected a header', 'time,x,y\n1,2,3'],
   ['line 1: no fixes', HEADER],
+  [
+    'line 1: the accuracyM column is empty',
+    `${HEADER}2026-05-13T01:00Z,37,127,`,
+  ],
   ['line 2: t is "2026-05-13 10:00"', `${HEADER}2026-05-13 10:00,37,127,8`],
   ['line 2: t is "2026-02-30T01:00Z"', `${HEADER}2026-02-30T01:00Z,37,127,8`],
   ['line 3: lat is "north"', `${HEADER}\n2026-05-13T01:00Z,north,127,8`],

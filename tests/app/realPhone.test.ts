@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import Sqlite from 'better-sqlite3';
 import fs from 'node:fs';
 import {createMMKV} from 'react-native-mmkv';
 import {LOCATION_TASK} from '../../src/device/location/source';
@@ -339,7 +340,7 @@ describe('storage', () => {
   });
 
   test('that will not migrate is left as it was', async () => {
-    await stored('CREATE TABLE badges (precious)');
+    new Sqlite(databaseFile()).exec('CREATE TABLE badges (precious)').close();
     await launch();
     expect(screen.getByText(/already exists/)).toBeOnTheScreen();
     expect(await stored('SELECT name FROM sqlite_schema')).toEqual([

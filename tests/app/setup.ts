@@ -7,6 +7,16 @@ notifyManager.setScheduler(report => void Promise.resolve().then(report));
 // Both of rnmapbox's native modules have this event, but its Jest mock does not.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
 
+// Hermes lacks these, so the app's polyfills must be enough.
+for (const name of [
+  'PluralRules',
+  'Locale',
+  'RelativeTimeFormat',
+  'ListFormat',
+])
+  delete Intl[name];
+jest.requireActual('../../src/device/polyfills');
+
 // Only what needs a phone is replaced. All of src runs as it does in the app.
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () =>

@@ -18,6 +18,7 @@ async function setUp() {
   const connection = {
     ...real,
     exec: guard(real.exec),
+    run: guard(real.run),
     query: guard(real.query),
   };
   const app = await openRecords({connection, boundaries});

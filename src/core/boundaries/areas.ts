@@ -6,6 +6,8 @@ import {readList, readTable, UNITS_PER_DEGREE} from './format';
 /** MultiPolygon coordinates. */
 export type Shape = LonLat[][][];
 
+type Arc = {isMajor: boolean; points: LonLat[]};
+
 /** One level of the country's subdivision. Areas are numbered from 0. */
 export type Areas = {
   bounds: Box;
@@ -13,8 +15,8 @@ export type Areas = {
   search(box: Box): number[];
   box(area: number): Box;
   shape(area: number): Shape;
-  /** The edges of these areas that are also borders of the level above. */
-  majorBorders(areas: number[]): LonLat[][];
+  /** Several shapes, and those of their edges that are borders of the level above. */
+  outline(areas: number[]): {shapes: Shape[]; majorBorders: LonLat[][]};
 };
 
 /**
@@ -33,36 +35,43 @@ export function readAreas(reader: PbfReader): Areas {
     return [edge(), edge(), edge(), edge()];
   }
 
-  function readRings(area: number): number[][][] {
-    readBox(area);
-    return readList(reader, () =>
-      readList(reader, () => readList(reader, () => reader.readSVarint())),
-    );
-  }
-
-  const isMajor = (arc: number) => arcs.seek(arc).readBoolean();
-
-  function readArc(arc: number): LonLat[] {
-    isMajor(arc);
+  function readArc(arc: number): Arc {
+    const isMajor = arcs.seek(arc).readBoolean();
     const points: LonLat[] = [];
     let x = 0;
     let y = 0;
     for (let i = 0, length = reader.readVarint(); i < length; i++) {
-      x += reader.readSVarint();
-      y += reader.readSVarint();
+      // readSVarint, less the call that an interpreter pays for at each vertex.
+      const dx = reader.readVarint();
+      const dy = reader.readVarint();
+      x += (dx >>> 1) ^ -(dx & 1);
+      y += (dy >>> 1) ^ -(dy & 1);
       points[i] = [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
     }
-    return points;
+    return {isMajor, points};
   }
 
-  function joinArcs(ring: number[]): LonLat[] {
-    const parts = ring.map((arc, position) => {
-      const points = arc < 0 ? readArc(~arc).reverse() : readArc(arc);
-      // Each arc starts where the one before it ended.
-      if (position < ring.length - 1) points.pop();
-      return points;
-    });
-    return ([] as LonLat[]).concat(...parts);
+  /** Arcs are decoded once into `decoded`, and their points shared by both sides. */
+  function readShape(area: number, decoded = new Map<number, Arc>()): Shape {
+    function joinArcs(references: number[]): LonLat[] {
+      const ring: LonLat[] = [];
+      for (const reference of references) {
+        const number = reference < 0 ? ~reference : reference;
+        let arc = decoded.get(number);
+        if (!arc) decoded.set(number, (arc = readArc(number)));
+        // Each arc starts where the one before it ended.
+        ring.pop();
+        ring.push(
+          ...(reference < 0 ? arc.points.slice().reverse() : arc.points),
+        );
+      }
+      return ring;
+    }
+    readBox(area);
+    const readRing = () => readList(reader, () => reader.readSVarint());
+    return readList(reader, () => readList(reader, readRing)).map(rings =>
+      rings.map(joinArcs),
+    );
   }
 
   return {
@@ -77,15 +86,12 @@ export function readAreas(reader: PbfReader): Areas {
         box[3] * UNITS_PER_DEGREE,
       ),
     box: readBox,
-    shape: area => readRings(area).map(rings => rings.map(joinArcs)),
-    majorBorders(chosen) {
-      const edges = new Set<number>();
-      for (const area of chosen) {
-        for (const arc of readRings(area).flat(2)) {
-          edges.add(arc < 0 ? ~arc : arc);
-        }
-      }
-      return [...edges].filter(isMajor).map(readArc);
+    shape: area => readShape(area),
+    outline(chosen) {
+      const decoded = new Map<number, Arc>();
+      const shapes = chosen.map(area => readShape(area, decoded));
+      const major = [...decoded.values()].filter(arc => arc.isMajor);
+      return {shapes, majorBorders: major.map(arc => arc.points)};
     },
   };
 }

@@ -51,17 +51,16 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
   const edition = reader.readString();
   const isStandIn = reader.readBoolean();
 
-  function readDivision(area: number): Division {
-    return {
-      area,
-      code: reader.readString(),
-      name: reader.readString(),
-      centre: [
-        reader.readSVarint() / UNITS_PER_DEGREE,
-        reader.readSVarint() / UNITS_PER_DEGREE,
-      ],
-    };
-  }
+  const readCentre = (): LonLat => [
+    reader.readSVarint() / UNITS_PER_DEGREE,
+    reader.readSVarint() / UNITS_PER_DEGREE,
+  ];
+  const readDivision = (area: number): Division => ({
+    area,
+    code: reader.readString(),
+    centre: readCentre(),
+    name: reader.readString(),
+  });
 
   const provinces = readList(reader, area =>
     Object.assign(readDivision(area), {dongCount: reader.readVarint()}),
@@ -79,20 +78,33 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
     province: readAreas(reader),
   };
 
-  const dongs = new Array<Dong | undefined>(dongTable.length);
-  function readDong(area: number): Dong {
-    dongTable.seek(area);
-    return Object.assign(readDivision(area), {
-      district: districts[reader.readVarint()]!,
-    });
-  }
-  const dong = (area: number) => (dongs[area] ??= readDong(area));
+  /** The map needs thousands of dongs at once, but the names of only a few. */
+  class PackedDong implements Dong {
+    readonly code: string;
+    readonly centre: LonLat;
+    readonly district: District;
+    private readonly nameAt: number;
 
-  let areaByCode: Map<string, number> | undefined;
+    constructor(readonly area: number) {
+      this.code = dongTable.seek(area).readString();
+      this.centre = readCentre();
+      this.district = districts[reader.readVarint()]!;
+      this.nameAt = reader.pos;
+    }
+    get name() {
+      reader.pos = this.nameAt;
+      return reader.readString();
+    }
+  }
+  const dongs = new Array<Dong | undefined>(dongTable.length);
+  const dong = (area: number) => (dongs[area] ??= new PackedDong(area));
+
+  let dongsByCode: Map<string, Dong> | undefined;
   function indexCodes() {
-    const index = new Map<string, number>();
+    const index = new Map<string, Dong>();
     for (let area = 0; area < dongTable.length; area++) {
-      index.set(dongTable.seek(area).readString(), area);
+      const each = dong(area);
+      index.set(each.code, each);
     }
     return index;
   }
@@ -108,10 +120,7 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
     districts,
     areas,
     dong,
-    dongByCode(code) {
-      const area = (areaByCode ??= indexCodes()).get(code);
-      return area === undefined ? undefined : dong(area);
-    },
+    dongByCode: code => (dongsByCode ??= indexCodes()).get(code),
     dongAt(lon, lat) {
       const area = areaAt(lon, lat);
       return area < 0 ? null : (dongs[area] ?? dong(area));

@@ -53,8 +53,8 @@ export async function evaluateBadges(sql: Sql, boundaries: Boundaries) {
   await awardForDistance(sql, award);
   await awardForStreak(sql, award);
 
-  await sql.query('DELETE FROM badges');
-  await sql.query(
+  await sql.run('DELETE FROM badges');
+  await sql.run(
     'INSERT INTO badges SELECT key, value FROM json_each(?)',
     JSON.stringify(awards),
   );

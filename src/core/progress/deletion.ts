@@ -5,7 +5,7 @@ import {fillMissingVisits} from './visits';
 
 /** Removes a walk, and hands its first visits to the next walks that passed there. */
 export async function deleteWalk(sql: Sql, boundaries: Boundaries, id: string) {
-  await sql.query('DELETE FROM walks WHERE id = ?', id);
+  await sql.run('DELETE FROM walks WHERE id = ?', id);
   await fillMissingVisits(sql);
   await evaluateBadges(sql, boundaries);
 }

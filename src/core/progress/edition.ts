@@ -31,7 +31,7 @@ export async function adoptEdition(
     onProgress?.((index + 1) / stale.length);
   }
   await db.write(async sql => {
-    await sql.query('DELETE FROM visits');
+    await sql.run('DELETE FROM visits');
     await fillMissingVisits(sql);
     await evaluateBadges(sql, boundaries);
     await writeSetting(sql, 'edition', edition);
@@ -60,7 +60,7 @@ async function rederiveWalk(sql: Sql, boundaries: Boundaries, walk: number) {
   }
 
   for (const {dong, from, to} of stretches.filter(({moved}) => moved)) {
-    await sql.query(
+    await sql.run(
       'UPDATE points SET dong = ? WHERE walk = ? AND t BETWEEN ? AND ? AND accepted',
       dong,
       walk,
@@ -68,13 +68,13 @@ async function rederiveWalk(sql: Sql, boundaries: Boundaries, walk: number) {
       to,
     );
   }
-  await sql.query('DELETE FROM walk_dongs WHERE walk = ?', walk);
-  await sql.query(
+  await sql.run('DELETE FROM walk_dongs WHERE walk = ?', walk);
+  await sql.run(
     `INSERT INTO walk_dongs SELECT walk, dong, min(t) FROM points
      WHERE walk = ? AND dong IS NOT NULL GROUP BY dong`,
     walk,
   );
-  await sql.query(
+  await sql.run(
     'UPDATE walks SET edition = ? WHERE key = ?',
     boundaries.edition,
     walk,

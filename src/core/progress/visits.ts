@@ -9,7 +9,7 @@ export type DongEntry = {dongCode: string; t: number};
 export async function enterDongs(sql: Sql, walk: number, entries: DongEntry[]) {
   const firstVisits: string[] = [];
   for (const {dongCode, t} of entries) {
-    await sql.query(
+    await sql.run(
       'INSERT OR IGNORE INTO walk_dongs VALUES (?, ?, ?)',
       walk,
       dongCode,
@@ -29,7 +29,7 @@ export async function enterDongs(sql: Sql, walk: number, entries: DongEntry[]) {
 /** Gives each dong that has no visit to the earliest walk that passed there. */
 export async function fillMissingVisits(sql: Sql) {
   // With min(), SQLite takes first_at from the row that holds the minimum.
-  await sql.query(
+  await sql.run(
     `INSERT INTO visits
      SELECT dong, min(walk), first_at, 1 FROM walk_dongs
      WHERE dong NOT IN (SELECT dong FROM visits) GROUP BY dong`,
@@ -68,5 +68,5 @@ export function listNewDongs(sql: Sql, walkId: string) {
 
 /** Stored, so that a toast missed with the screen off outlives the process. */
 export async function markAnnounced(sql: Sql, dongCode: string) {
-  await sql.query('UPDATE visits SET announced = 1 WHERE dong = ?', dongCode);
+  await sql.run('UPDATE visits SET announced = 1 WHERE dong = ?', dongCode);
 }

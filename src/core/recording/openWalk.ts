@@ -55,7 +55,7 @@ export async function readOpenWalk(sql: Sql): Promise<OpenWalk | null> {
 }
 
 export async function saveCheckpoint(sql: Sql, walk: OpenWalk) {
-  await sql.query(
+  await sql.run(
     `UPDATE walks SET distance_m = ?, active_ms = ?, checkpoint = ?,
        updated_at = max(updated_at, ?) WHERE key = ?`,
     walk.rules.distanceM,
@@ -69,18 +69,18 @@ export async function saveCheckpoint(sql: Sql, walk: OpenWalk) {
 // Times are clamped below, because the phone's clock can step back.
 
 export async function markPaused(sql: Sql, key: number, at: number) {
-  await sql.query(`UPDATE walks SET state = 'paused' WHERE key = ?`, key);
-  await sql.query('INSERT INTO pauses VALUES (?, ?, NULL)', key, at);
+  await sql.run(`UPDATE walks SET state = 'paused' WHERE key = ?`, key);
+  await sql.run('INSERT INTO pauses VALUES (?, ?, NULL)', key, at);
 }
 
 export async function markResumed(sql: Sql, key: number, at: number) {
-  await sql.query(`UPDATE walks SET state = 'recording' WHERE key = ?`, key);
+  await sql.run(`UPDATE walks SET state = 'recording' WHERE key = ?`, key);
   await closePause(sql, key, at);
 }
 
 export async function markEnded(sql: Sql, key: number, at: number) {
   await closePause(sql, key, at);
-  await sql.query(
+  await sql.run(
     `UPDATE walks SET state = 'ended', ended_at = max(started_at, ?),
        checkpoint = NULL WHERE key = ?`,
     at,
@@ -89,7 +89,7 @@ export async function markEnded(sql: Sql, key: number, at: number) {
 }
 
 async function closePause(sql: Sql, key: number, at: number) {
-  await sql.query(
+  await sql.run(
     'UPDATE pauses SET to_at = max(from_at, ?) WHERE walk = ? AND to_at IS NULL',
     at,
     key,

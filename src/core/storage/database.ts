@@ -6,8 +6,9 @@ export type SqlValue = string | number | null;
 export type Sql = {
   /** Runs statements that take no parameters. */
   exec(sql: string): Promise<void>;
-  /** Runs one statement and returns its rows, if it has any. */
-  query<Row = never>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
+  /** Runs one statement that returns no rows. */
+  run(sql: string, ...params: SqlValue[]): Promise<void>;
+  query<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
 };
 
 /** An open SQLite connection, from expo-sqlite or from a Node driver. */

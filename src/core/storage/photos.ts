@@ -23,7 +23,7 @@ export async function addPhoto(
   if ((await listPhotos(sql, walkId)).length >= MAX_PHOTOS) {
     throw new Error(`A walk holds up to ${MAX_PHOTOS} photos.`);
   }
-  await sql.query(
+  await sql.run(
     'INSERT INTO photos VALUES (?, (SELECT key FROM walks WHERE id = ?), ?, ?)',
     photo.id,
     walkId,
@@ -39,6 +39,6 @@ export async function removePhoto(
   photoId: string,
   at: number,
 ) {
-  await sql.query('DELETE FROM photos WHERE id = ?', photoId);
+  await sql.run('DELETE FROM photos WHERE id = ?', photoId);
   await markEdited(sql, walkId, at);
 }

@@ -26,7 +26,7 @@ export const asStored = (degrees: number) =>
 export async function savePoints(sql: Sql, walk: number, points: TrackPoint[]) {
   for (let from = 0; from < points.length; from += ROWS_PER_STATEMENT) {
     const rows = points.slice(from, from + ROWS_PER_STATEMENT);
-    await sql.query(
+    await sql.run(
       `INSERT OR REPLACE INTO points VALUES ${rows.map(() => '(?,?,?,?,?,?,?,?)').join()}`,
       ...rows.flatMap((point): SqlValue[] => [
         walk,

@@ -47,12 +47,12 @@ export async function saveMemo(sql: Sql, id: string, memo: string, at: number) {
   if (memoLength(memo) > MAX_MEMO_LENGTH) {
     throw new Error(`A memo holds up to ${MAX_MEMO_LENGTH} characters.`);
   }
-  await sql.query('UPDATE walks SET memo = ? WHERE id = ?', memo, id);
+  await sql.run('UPDATE walks SET memo = ? WHERE id = ?', memo, id);
   await markEdited(sql, id, at);
 }
 
 export async function markEdited(sql: Sql, id: string, at: number) {
-  await sql.query(
+  await sql.run(
     'UPDATE walks SET updated_at = max(updated_at, ?) WHERE id = ?',
     at,
     id,

@@ -3,7 +3,7 @@ import {colors, pressed, TARGET} from '../lib/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-export type NoticeAction = {label: string; onPress: () => void};
+type NoticeAction = {label: string; onPress: () => void};
 
 type Props = {text: string; action?: NoticeAction; isCalm?: boolean};
 

@@ -13,6 +13,8 @@ export function Page({children, dock}: Props) {
         tabIndex={0}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        automaticallyAdjustKeyboardInsets
       >
         {children}
       </ScrollView>

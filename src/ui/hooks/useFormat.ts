@@ -15,7 +15,7 @@ export function useFormat() {
 
   // Read and shown as UTC, so that no time zone shifts what the wall clock said.
   const wallClock = (text: string, options: Intl.DateTimeFormatOptions) =>
-    intl.formatDate(`${text}Z`, {...options, timeZone: 'UTC'});
+    intl.formatDate(`${text}:00Z`, {...options, timeZone: 'UTC'});
   const day = (date: string, options: Intl.DateTimeFormatOptions) =>
     wallClock(`${date}T00:00`, options);
 

@@ -10,7 +10,6 @@ export function useLocationStatus() {
   const {location} = useServices();
   const isInFront = useIsInFront();
   const isFocused = useIsFocused();
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- one set of services to a query client
   return useQuery({
     queryKey: ['locationStatus'],
     queryFn: () => location.check(),

@@ -46,7 +46,7 @@ export function Tabs() {
         title: t(titles[route.name]),
         header: ({options}) => <Header title={options.title} />,
         tabBarIcon: ({color}) => (
-          <Icon name={ICONS[route.name]} color={color as string} />
+          <Icon name={ICONS[route.name]} color={color} />
         ),
         tabBarAccessibilityLabel: t(titles[route.name]),
         tabBarInactiveTintColor: colors.secondary,

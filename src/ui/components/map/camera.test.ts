@@ -17,7 +17,7 @@ test('Korea fits between the controls on any screen', () => {
       between(80, 150),
       (width, height, top, bottom) => {
         const size = {width, height};
-        const camera = frame({box: KOREA}, size, {top, bottom}, 0);
+        const camera = frame({box: KOREA}, size, {top, bottom});
         const southWest = toScreen(KOREA.slice(0, 2), camera, size);
         const northEast = toScreen(KOREA.slice(2), camera, size);
         const margins = [
@@ -38,7 +38,6 @@ test('one point is framed at the closest zoom allowed', () => {
     {box: [127, 37, 127, 37], maxZoom: 15},
     PHONE,
     NO_INSETS,
-    0,
   );
   expect(camera).toEqual({
     zoom: 15,
@@ -47,7 +46,7 @@ test('one point is framed at the closest zoom allowed', () => {
 });
 
 test('a box past the antimeridian is centred on a real longitude', () => {
-  const {centre} = frame({box: [179.9, -17, 180.5, -16]}, PHONE, NO_INSETS, 0);
+  const {centre} = frame({box: [179.9, -17, 180.5, -16]}, PHONE, NO_INSETS);
   expect(centre[0]).toBeCloseTo(-179.8);
 });
 

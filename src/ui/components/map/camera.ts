@@ -14,10 +14,8 @@ export type Size = {width: number; height: number};
 /** The room that controls take at the map's top and bottom. */
 export type Insets = {top: number; bottom: number};
 
-/** What the map is asked to show. Without a zoom, it keeps the one it has. */
-export type Shot =
-  | {box: Box; minZoom?: number; maxZoom?: number}
-  | {centre: LonLat; zoom?: number};
+/** What the map is asked to show. */
+export type Shot = {box: Box; minZoom?: number; maxZoom?: number} | Camera;
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
@@ -60,14 +58,8 @@ const FRAME_PADDING = 24;
 const MIN_FRAME = 40;
 
 /** The camera that puts a shot in the middle of the space between the controls. */
-export function frame(
-  shot: Shot,
-  size: Size,
-  insets: Insets,
-  currentZoom: number,
-): Camera {
-  const {centre, zoom = currentZoom} =
-    'box' in shot ? fit(shot, size, insets) : shot;
+export function frame(shot: Shot, size: Size, insets: Insets): Camera {
+  const {centre, zoom} = 'box' in shot ? fit(shot, size, insets) : shot;
   const [x, y] = project(centre, zoom);
   const [lon, lat] = unproject(x, y + (insets.bottom - insets.top) / 2, zoom);
   return {centre: [unwrap(lon, 0), lat], zoom};

@@ -1,5 +1,5 @@
 import type {Feature, FeatureCollection, Geometry} from 'geojson';
-import type {Areas} from '../../../core/boundaries/areas';
+import type {Areas, Shape} from '../../../core/boundaries/areas';
 import type {Boundaries, Dong} from '../../../core/boundaries/pack';
 import type {Box, LonLat} from '../../../core/geo';
 import {remoteIslands} from './islands';
@@ -30,8 +30,8 @@ const lines = (kind: string, coordinates: LonLat[][]) =>
     ? [feature(kind, {type: 'MultiLineString', coordinates})]
     : [];
 
-const polygon = (areas: Areas, area: number, more?: object) =>
-  feature('area', {type: 'MultiPolygon', coordinates: areas.shape(area)}, more);
+const polygon = (coordinates: Shape, more?: object) =>
+  feature('area', {type: 'MultiPolygon', coordinates}, more);
 
 function areasIn(
   areas: Areas,
@@ -39,17 +39,17 @@ function areasIn(
   describe?: (area: number) => object,
 ) {
   const near = region ? areas.search(region) : [];
+  const {shapes, majorBorders} = areas.outline(near);
   return [
-    ...near.map(area => polygon(areas, area, describe?.(area))),
-    ...lines('border', areas.majorBorders(near)),
+    ...shapes.map((shape, index) => polygon(shape, describe?.(near[index]!))),
+    ...lines('border', majorBorders),
   ];
 }
 
-export function provinceFeatures(boundaries: Boundaries) {
-  const areas = boundaries.areas.province;
+export function provinceFeatures(boundaries: Boundaries, region: Box | null) {
   const specks = remoteIslands(boundaries).filter(island => island.isSpeck);
   return collect([
-    ...areasIn(areas, areas.bounds),
+    ...areasIn(boundaries.areas.province, region),
     ...points(
       'islet',
       specks.map(island => island.at),
@@ -75,7 +75,7 @@ export function dongFeatures(
 }
 
 export const selectionFeatures = (boundaries: Boundaries, dong?: Dong | null) =>
-  collect(dong ? [polygon(boundaries.areas.dong, dong.area)] : []);
+  collect(dong ? [polygon(boundaries.areas.dong.shape(dong.area))] : []);
 
 /** In points, with the whole country in view: large for one dot, fine for thousands. */
 export const dotRadius = (count: number) =>

@@ -1,12 +1,5 @@
 import {useEffect, useEffectEvent, useReducer, useRef} from 'react';
-import {
-  frame,
-  MIN_ZOOM,
-  type Camera,
-  type Insets,
-  type Shot,
-  type Size,
-} from './camera';
+import {frame, type Camera, type Insets, type Shot, type Size} from './camera';
 import type {CanvasHandle} from './canvas';
 import {coverView, NO_REGIONS, type Regions} from './regions';
 
@@ -37,17 +30,17 @@ export function useMapCamera(options: Options) {
   const [view, lookAt] = useReducer(
     (last: View, camera: Camera) => look(last.regions, camera),
     options.startShot,
-    start => look(NO_REGIONS, frame(start, size, insets, MIN_ZOOM)),
+    start => look(NO_REGIONS, frame(start, size, insets)),
   );
 
   const latest = useRef(view.camera);
-  const target = useRef<Camera>(null);
+  const isFlying = useRef(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function catchUpIn(delayMs: number) {
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
-      target.current = null;
+      isFlying.current = false;
       lookAt(latest.current);
     }, delayMs);
   }
@@ -57,11 +50,11 @@ export function useMapCamera(options: Options) {
   }
 
   const goTo = useEffectEvent((next: Shot) => {
-    const {zoom} = target.current ?? latest.current;
-    const camera = frame(next, size, insets, zoom);
+    const camera = frame(next, size, insets);
     // The destination's shapes go first, and none are sent for the way there.
     lookAt(camera);
-    latest.current = target.current = camera;
+    latest.current = camera;
+    isFlying.current = true;
     cancelCatchUp();
     catchUpIn(MOVE_MS + CATCH_UP_MS);
     canvas.current?.moveTo(camera, MOVE_MS);
@@ -76,8 +69,8 @@ export function useMapCamera(options: Options) {
   function onCameraChange(camera: Camera, isByUser: boolean) {
     latest.current = camera;
     if (isByUser) {
-      if (target.current) cancelCatchUp();
-      target.current = null;
+      if (isFlying.current) cancelCatchUp();
+      isFlying.current = false;
       onUserMove?.();
     }
     catchUpIn(CATCH_UP_MS);

@@ -28,11 +28,14 @@ const NONE: Dong[] = [];
 /** Each source is rebuilt only when what it draws has changed. */
 export function useMapSources(
   boundaries: Boundaries,
-  {district, dong}: Regions,
+  {province, district, dong}: Regions,
   {visited, fresh = NONE, selected, route = EMPTY_ROUTE, walker}: MapContent,
 ): CanvasProps['sources'] {
   return {
-    provinces: useMemo(() => provinceFeatures(boundaries), [boundaries]),
+    provinces: useMemo(
+      () => provinceFeatures(boundaries, province),
+      [boundaries, province],
+    ),
     districts: useMemo(
       () => districtFeatures(boundaries, district),
       [boundaries, district],

@@ -9,7 +9,6 @@ const PAGE_SIZE = 30;
 
 export function useRecentWalks() {
   const {db} = useServices();
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- one database to a query client
   return useInfiniteQuery({
     queryKey: [RECORDS, 'recentWalks'],
     queryFn: ({pageParam: before}) =>

@@ -1,6 +1,6 @@
 import type {Boundaries, Dong} from '../../../core/boundaries/pack';
 import type {LonLat} from '../../../core/geo';
-import {frame, MIN_ZOOM, toScreen} from '../../components/map/camera';
+import {frame, toScreen} from '../../components/map/camera';
 import {dotRadius} from '../../components/map/features';
 import {remoteIslands} from '../../components/map/islands';
 import {countryShot} from '../../components/map/shots';
@@ -16,7 +16,7 @@ const DOT_SCALE = 2.7;
 /** SVG paths of the country and of the walked dongs. */
 export function drawCountry(boundaries: Boundaries, dongs: Iterable<Dong>) {
   const room = {...CARD, width: CARD.width - 2 * ISLAND_NAME_ROOM};
-  const camera = frame(countryShot(boundaries), room, TEXT_ROOM, MIN_ZOOM);
+  const camera = frame(countryShot(boundaries), room, TEXT_ROOM);
   const place = (position: LonLat) => toScreen(position, camera, CARD);
   const pair = ({x, y}: {x: number; y: number}) =>
     `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Figures} from '../../components/Figures';
 import {Loading} from '../../components/Loading';
@@ -51,7 +51,12 @@ function WalkRecord({title, walkId, memo, dock}: Props) {
   const walk = useWalk(walkId);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // On iOS the page makes room for the keyboard itself.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.screen}
+    >
       <Header
         title={title}
         onBack={() => navigation.goBack()}
