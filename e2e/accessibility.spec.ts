@@ -3,7 +3,7 @@ import {expect} from '@playwright/test';
 import {test} from './support/app';
 import {visitEveryScreen} from './support/screens';
 
-test.use({locale: 'ko'});
+test.use({locale: 'ko', contextOptions: {reducedMotion: 'reduce'}});
 
 test('no screen has a serious axe finding', async ({app, page}) => {
   test.slow();

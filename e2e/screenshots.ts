@@ -22,7 +22,11 @@ async function shoot({page}: App, name: string) {
 
 for (const locale of ['en', 'ko']) {
   test.describe(locale, () => {
-    test.use({locale, deviceScaleFactor: 2});
+    test.use({
+      locale,
+      deviceScaleFactor: 2,
+      contextOptions: {reducedMotion: 'reduce'},
+    });
 
     test('every screen', ({app}) =>
       visitEveryScreen(app, name => shoot(app, `${locale}/${name}`)));

@@ -25,11 +25,13 @@ export function installScriptedGps() {
   };
   navigator.geolocation.clearWatch = () => (watcher = null);
 
-  // The recorder is done when its SQLite worker has been quiet for a moment.
-  let queriedAt = 0;
+  // The recorder is done when no transaction has begun or been open for a moment.
+  let quietSince = 0;
   window.Worker = class extends Worker {
-    postMessage(message: {type?: string}, options?: object) {
-      if (message.type === 'exec') queriedAt = performance.now();
+    postMessage(message: {data?: {source?: string}}, options?: object) {
+      const sql = message.data?.source;
+      if (sql === 'BEGIN IMMEDIATE') quietSince = Infinity;
+      if (sql === 'COMMIT') quietSince = performance.now();
       super.postMessage(message, options);
     }
   };
@@ -50,7 +52,7 @@ export function installScriptedGps() {
         } as GeolocationPosition);
       }
       do await wait(200);
-      while (performance.now() - queriedAt < 1000);
+      while (performance.now() - quietSince < 600);
     },
   };
 }
