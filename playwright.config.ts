@@ -1,6 +1,9 @@
 import {defineConfig} from '@playwright/test';
 import {APP_URL, chromiumPath} from './e2e/support/settings';
 
+// Seeded walks are recorded in Node, which must agree with the browser on the day.
+process.env.TZ = 'Asia/Seoul';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -13,7 +16,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: {width: 390, height: 844},
     locale: 'en-US',
-    timezoneId: 'Asia/Seoul',
+    timezoneId: process.env.TZ,
     launchOptions: {
       executablePath: chromiumPath(),
       args: ['--disable-background-networking', '--disable-component-update'],

@@ -25,13 +25,14 @@ export function installScriptedGps() {
   };
   navigator.geolocation.clearWatch = () => (watcher = null);
 
-  // The recorder is done when no transaction has begun or been open for a moment.
-  let quietSince = 0;
+  // The recorder is done when expo-sqlite's worker has no request left to answer.
+  const unanswered = new Set<unknown>();
   window.Worker = class extends Worker {
-    postMessage(message: {data?: {source?: string}}, options?: object) {
-      const sql = message.data?.source;
-      if (sql === 'BEGIN IMMEDIATE') quietSince = Infinity;
-      if (sql === 'COMMIT') quietSince = performance.now();
+    postMessage(message: {id?: unknown; isSync?: boolean}, options?: object) {
+      if (message.isSync === false) {
+        unanswered.add(message.id);
+        this.onmessage = ({data}) => unanswered.delete(data.id);
+      }
       super.postMessage(message, options);
     }
   };
@@ -51,8 +52,8 @@ export function installScriptedGps() {
           coords: {latitude: lat, longitude: lon, accuracy: accuracyM},
         } as GeolocationPosition);
       }
-      do await wait(200);
-      while (performance.now() - quietSince < 600);
+      do await wait(50);
+      while (unanswered.size);
     },
   };
 }

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {demoRoute} from '../../src/device/demo/route';
-import {fixAt} from '../../tests/support/paths';
+import {fixAt, offset, stroll} from '../../tests/support/paths';
 import {boundaries, type App} from './app';
 import {mapOn} from './map';
 import {CITY_HALL, season} from './seeds';
@@ -80,6 +80,17 @@ export async function visitEveryScreen(
       ),
   );
   await atMap('walk-active');
+  const busStop = {lon: 126.928, lat: 37.562};
+  await app.feed(t =>
+    stroll(busStop, t + 10_000, 4, {stepM: 300, stepMs: 20_000}),
+  );
+  await expect(app.text(app.say('signal.tooFast'))).toBeVisible();
+  await atMap('walk-ride');
+  await app.feed(t => stroll(offset(busStop, 900), t + 10_000, 25));
+  await app.press('activeWalk.pause');
+  await atButton('walk-paused', 'activeWalk.resume');
+  await app.press('activeWalk.resume');
+  await expect(app.button('activeWalk.pause')).toBeVisible();
   await app.press('title.back');
   await atButton('home-recording', 'common.returnToWalk');
   await page.reload();
@@ -103,11 +114,13 @@ export async function visitEveryScreen(
   await atButton('photo', 'photo.remove');
   await app.press('title.back');
   await app.press('common.save');
-  await page
-    .getByRole('button', {name: / km · /})
-    .first()
-    .click();
+  await page.getByRole('button', {name: /km · /}).first().click();
   await atMap('detail');
   await app.press('common.delete');
   await atButton('delete-walk', 'deleteWalk.confirm');
+  await app.press('deleteWalk.confirm');
+
+  await app.startWalk();
+  await app.feed(t => stroll({lon: 139.76, lat: 35.68}, t, 20));
+  await atMap('walk-abroad');
 }

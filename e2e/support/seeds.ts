@@ -25,13 +25,15 @@ export const visiting = (dongs = allDongs) =>
 /** A believable season: mostly walks around central Seoul, and some trips. */
 export function season() {
   const random = seededRandom(7);
+  // 19:00 in Seoul.
+  const lastEvening = new Date(Date.now() - DAY_MS).setUTCHours(10, 0);
   const home = dongsNearest(CITY_HALL, 200);
   const pick = (dongs: typeof home) =>
     placeOf(dongs[Math.floor(random() * dongs.length)]!);
   return Array.from({length: 60}, (_, day) => {
     const isTrip = day % 5 < 3 && day < 55;
     const from = day === 59 ? CITY_HALL : pick(isTrip ? allDongs : home);
-    const startAt = Date.now() - (59.22 - day + random() / 8) * DAY_MS;
+    const startAt = lastEvening - (59 - day + random() / 3) * DAY_MS;
     const count = 400 + Math.floor(random() * 600);
     return wander(from, Math.round(startAt), count, random);
   });

@@ -27,7 +27,7 @@ export type RuleState = {
   anchor: Sighting | null;
   tooFastInARow: number;
   /** The end of the open segment. */
-  lastAccepted: Sighting | null;
+  lastAccepted: TrackPoint | null;
   segment: number;
   /** After a ride: the points that wait for proof of walking. */
   probation: {since: number; held: TrackPoint[]; pathM: number} | null;
@@ -40,7 +40,7 @@ export type Ruling = {
   state: RuleState;
   /** To be stored in order; a later one replaces an earlier one of the same time. */
   points: TrackPoint[];
-  /** The first accepted point in each dong that is new to this walk. */
+  /** The accepted points at which the walk enters, or re-enters, a dong. */
   entries: {dongCode: string; t: number}[];
 };
 
@@ -203,23 +203,26 @@ function acceptHeld(ruling: Ruling, dongAt: DongAt) {
 
 function accept(ruling: Ruling, point: TrackPoint, dongAt: DongAt) {
   const {state} = ruling;
-  const {t, lon, lat} = point;
   const last = state.lastAccepted;
-  if (last && t - last.t <= MAX_GAP_MS) {
+  if (last && point.t - last.t <= MAX_GAP_MS) {
     state.distanceM += metresBetween(last, point);
   } else if (state.acceptedCount > 0) {
     state.segment += 1;
   }
-  state.lastAccepted = {t, lon, lat};
-  state.acceptedCount += 1;
 
   const dongCode = dongAt(point);
-  if (dongCode !== null && !state.dongs.includes(dongCode)) {
-    state.dongs = [...state.dongs, dongCode];
-    ruling.entries.push({dongCode, t});
+  if (dongCode !== null && dongCode !== last?.dongCode) {
+    ruling.entries.push({dongCode, t: point.t});
+    state.dongs = [...new Set([...state.dongs, dongCode])];
   }
-  const {segment} = state;
-  ruling.points.push({...point, accepted: true, segment, dongCode});
+  state.lastAccepted = {
+    ...point,
+    accepted: true,
+    segment: state.segment,
+    dongCode,
+  };
+  state.acceptedCount += 1;
+  ruling.points.push(state.lastAccepted);
 }
 
 const speedBetween = (a: Sighting, b: Sighting) =>

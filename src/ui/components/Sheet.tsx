@@ -20,10 +20,12 @@ type Props = {
   icon: IconName;
   title: string;
   body: string;
+  detail?: string;
   /** The label of the button that closes it. With null, it must be answered. */
   dismissLabel?: string | null;
   /** It cannot be closed while its action runs. */
   isBusy?: boolean;
+  /** Its buttons, which stay in view while the text scrolls. */
   children?: ReactNode;
 };
 
@@ -53,33 +55,37 @@ export function Sheet(props: Props) {
         onPress={dismiss}
         style={[styles.outside, {minHeight: top + MARGIN}]}
       />
-      <ScrollView
+      <View
         role="dialog"
         aria-label={title}
-        bounces={false}
-        style={styles.sheet}
-        contentContainerStyle={[
-          styles.content,
-          {paddingBottom: bottom + MARGIN},
-        ]}
+        style={[styles.sheet, {paddingBottom: bottom}]}
       >
-        <Icon name={icon} size={36} color={colors.accent} />
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text color={colors.secondary} style={styles.body}>
-          {body}
-        </Text>
-        {props.children}
-        {dismissLabel !== null && (
-          <Button
-            kind="secondary"
-            label={dismissLabel}
-            disabled={isBusy}
-            onPress={dismiss}
-          />
-        )}
-      </ScrollView>
+        <ScrollView
+          tabIndex={0}
+          bounces={false}
+          contentContainerStyle={styles.texts}
+        >
+          <Icon name={icon} size={36} color={colors.accent} />
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color={colors.secondary}>{body}</Text>
+          {props.detail !== undefined && (
+            <Text variant="detail">{props.detail}</Text>
+          )}
+        </ScrollView>
+        <View style={styles.buttons}>
+          {props.children}
+          {dismissLabel !== null && (
+            <Button
+              kind="secondary"
+              label={dismissLabel}
+              disabled={isBusy}
+              onPress={dismiss}
+            />
+          )}
+        </View>
+      </View>
     </View>
   );
 }
@@ -88,11 +94,11 @@ const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim},
   outside: {flexGrow: 1},
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
     backgroundColor: colors.ground,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  content: {padding: MARGIN, paddingTop: 28, gap: 12},
-  body: {marginBottom: 8},
+  texts: {paddingHorizontal: MARGIN, paddingTop: 28, gap: 12},
+  buttons: {padding: MARGIN, gap: 12},
 });

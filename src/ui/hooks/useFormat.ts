@@ -23,7 +23,7 @@ export function useFormat() {
     t: (message: MessageDescriptor, values?: Values) =>
       intl.formatMessage(message, values),
     number: (value: number) => intl.formatNumber(value),
-    km: (metres: number) => `${fixed(metres / 1000, 2)} km`,
+    km: (metres: number) => `${fixed(metres / 1000, 2)}\u00A0km`,
     percent: (value: number) => `${fixed(value, 1)}%`,
     duration,
     day,

@@ -9,7 +9,7 @@ type Island = {
 };
 
 const ISLANDS: Island[] = [
-  {name: '백령도', at: [124.68, 37.95]},
+  {name: '백령도', at: [124.68, 37.95], isNamedAbove: true},
   {name: '울릉도', at: [130.87, 37.5], isNamedAbove: true},
   // Too small for any overview to keep, so it is drawn as a mark.
   {name: '독도', at: [131.8654, 37.2417], isSpeck: true},

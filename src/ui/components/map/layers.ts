@@ -55,13 +55,11 @@ const DISTRICTS = {minzoom: DISTRICT_ZOOM, maxzoom: CLOSE_ZOOM};
 const DONGS = {minzoom: CLOSE_ZOOM};
 
 /** Every feature has a `kind`, by which the layers pick it. */
-const ofKind = (...kinds: string[]): ExpressionSpecification => [
-  'match',
-  ['get', 'kind'],
-  kinds,
-  true,
-  false,
-];
+const ofKind = (...kinds: string[]) =>
+  [
+    'any',
+    ...kinds.map(kind => ['==', ['get', 'kind'], kind]),
+  ] as ExpressionSpecification;
 
 const byZoom = (...stops: ByZoom[]) =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;

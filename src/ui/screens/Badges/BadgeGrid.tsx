@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
     paddingVertical: 10,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     gap: 2,
   },
   text: {textAlign: 'center', maxWidth: '100%'},

@@ -35,9 +35,9 @@ export function Overview() {
           {t(common.dongsWalked)}
         </Text>
         <Text variant="display" color={colors.accent}>
-          {count === undefined ? '–' : number(count)}{' '}
+          {count === undefined ? '–' : number(count)}
           <Text variant="title" color={colors.secondary} style={styles.total}>
-            {t(m.outOf, {total})}
+            {` ${t(m.outOf, {total})}`}
           </Text>
         </Text>
         <ProgressBar percent={share} />

@@ -84,9 +84,9 @@ export function Card({ref, width, coverage, drawing}: Props) {
         <Path d={drawing.dots} fill={colors.accent} />
       </Svg>
       {line(t(common.dongsWalked), 'label', [SIDE, 60, 40], styles.title)}
-      {line(tally, 'label', [SIDE, 118, 62])}
+      {line(tally, 'label', [SIDE, 118, 58])}
       {drawing.islands.map(({name, x, y}) =>
-        line(name, 'caption', [x - name.length * 10.5, y + 16, 24]),
+        line(name, 'caption', [x - name.length * 10.5, y, 24]),
       )}
       {line(today, 'label', [SIDE, 1250, 34])}
       {line(t(m.credit), 'caption', [SIDE, 1262, 22], styles.credit)}

@@ -36,6 +36,9 @@ export function drawCountry(boundaries: Boundaries, dongs: Iterable<Dong>) {
       ...islands.filter(({isSpeck}) => isSpeck).map(({at}) => disc(at, 5)),
     ].join(''),
     dots: walked.map(dong => disc(dong.centre, radius)).join(''),
-    islands: islands.map(({name, at}) => ({name, ...place(at)})),
+    islands: islands.map(({name, at, isNamedAbove}) => {
+      const {x, y} = place(at);
+      return {name, x, y: y + (isNamedAbove ? -50 : 12)};
+    }),
   };
 }

@@ -9,7 +9,7 @@ import {useRoute} from '../../hooks/records/walks';
 import {useFormat} from '../../hooks/useFormat';
 import {colors} from '../../lib/theme';
 
-const MAX_ZOOM = 15;
+const MAX_ZOOM = 14;
 
 const m = defineMessages({
   noRoute: {

@@ -1,7 +1,6 @@
 import {defineMessages} from 'react-intl';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
@@ -31,10 +30,10 @@ export function LocationProblemSheet(props: ScreenProps<'LocationProblem'>) {
       icon="location-off"
       title={t(hasFailed ? m.failed : m.needed)}
       body={t(locationProblems[obstacle])}
+      detail={reason ?? (openSettings ? undefined : t(m.inBrowser))}
       dismissLabel={t(common.close)}
     >
-      {reason !== undefined && <Text variant="caption">{reason}</Text>}
-      {openSettings ? (
+      {openSettings && (
         <Button
           label={t(common.openSettings)}
           onPress={() => {
@@ -42,8 +41,6 @@ export function LocationProblemSheet(props: ScreenProps<'LocationProblem'>) {
             void openSettings(hasFailed ? undefined : obstacle);
           }}
         />
-      ) : (
-        <Text variant="detail">{t(m.inBrowser)}</Text>
       )}
     </Sheet>
   );
