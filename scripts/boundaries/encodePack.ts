@@ -50,7 +50,7 @@ export function encodePack(dongs: SourceDong[], header: Header): Uint8Array {
     out.writeVarint(provinces.areaOf(dong));
   });
   writeTable(out, dongs, (record, dong, area) => {
-    record.writeString(dong.code);
+    record.writeVarint(Number(dong.code));
     writeCentre(record, dongShapes[area]!);
     record.writeVarint(districts.areaOf(dong));
     record.writeString(dong.name);

@@ -29,7 +29,10 @@ const Polygon = v.pipe(v.array(Ring), v.nonEmpty('a polygon has no ring'));
 
 const Feature = v.object({
   properties: v.object({
-    adm_cd2: v.pipe(Code, v.length(10, 'a dong code has 10 digits')),
+    adm_cd2: v.pipe(
+      Code,
+      v.regex(/^[1-9]\d{9}$/, 'it is not a 10-digit dong code'),
+    ),
     adm_nm: Text,
     sgg: Code,
     sggnm: Text,

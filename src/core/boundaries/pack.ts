@@ -86,7 +86,7 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
     private readonly nameAt: number;
 
     constructor(readonly area: number) {
-      this.code = dongTable.seek(area).readString();
+      this.code = String(dongTable.seek(area).readVarint());
       this.centre = readCentre();
       this.district = districts[reader.readVarint()]!;
       this.nameAt = reader.pos;
