@@ -89,10 +89,10 @@ describe('the task', () => {
     expect(await theWalk()).toMatchObject({m: 900});
   });
 
-  test("thins iOS's fix a second to one in three", async () => {
+  test('thins a fix a second to every other one', async () => {
     await startWalk();
     await walk(stroll(cell(1), T0, 30, {stepM: 1.4, stepMs: 1000}));
-    expect(await count('points')).toBe(10);
+    expect(await count('points')).toBe(15);
   });
 
   test.each([

@@ -4,7 +4,7 @@ import type {FixSource} from '../../core/recording/fix';
 import {phoneIntl} from '../intl';
 
 export const LOCATION_TASK = 'record-walk';
-export const FIX_INTERVAL_MS = 2500;
+const FIX_INTERVAL_MS = 2500;
 
 const m = defineMessages({
   title: {id: 'notification.title', defaultMessage: 'Recording your walk'},

@@ -1,10 +1,11 @@
 import {defineTask} from 'expo-task-manager';
-import {Platform} from 'react-native';
 import type {Fix} from '../../core/recording/fix';
 import {mirror} from '../mirror';
 import type {GetServices} from '../services';
-import {FIX_INTERVAL_MS, fixSource, LOCATION_TASK} from './source';
+import {fixSource, LOCATION_TASK} from './source';
 import {toFix, type ReportedPosition} from './toFix';
+
+const MIN_SPACING_MS = 2000;
 
 type TaskData = {locations?: ReportedPosition[]} | null;
 
@@ -16,7 +17,7 @@ export function defineLocationTask(getServices: GetServices) {
   // A call with an error has no locations. Active Walk reports the silence.
   defineTask<TaskData>(LOCATION_TASK, async ({data}) => {
     const fixes = (data?.locations ?? []).map(toFix);
-    waiting = waiting.concat(Platform.OS === 'ios' ? thin(fixes) : fixes);
+    waiting = waiting.concat(thin(fixes));
 
     const services = await getServices().catch(() => null);
     if (services) {
@@ -28,7 +29,10 @@ export function defineLocationTask(getServices: GetServices) {
   });
 }
 
-/** iOS sends a fix each second, whatever interval is asked for. */
+/**
+ * iOS sends a fix each second, whatever interval is asked for. So can Android,
+ * which loses the interval when it restores the task in a new process.
+ */
 function createThinner() {
   let keptAt = -Infinity;
   return (fixes: Fix[]) =>
@@ -36,7 +40,7 @@ function createThinner() {
       .sort((a, b) => a.t - b.t)
       .filter(({t}) => {
         // Either way in time, so that one wrong date cannot block what follows.
-        if (Math.abs(t - keptAt) < FIX_INTERVAL_MS) return false;
+        if (Math.abs(t - keptAt) < MIN_SPACING_MS) return false;
         keptAt = t;
         return true;
       });
