@@ -68,14 +68,21 @@ export class App {
   }
 
   /** Gives the browser these past walks. Call it before opening the app. */
-  async seed(walks: Iterable<Fix[]>) {
-    await recordHistory(this.scratchFile, boundaries, walks);
+  async seed(walks: Iterable<Fix[]>, edition = boundaries.edition) {
+    fs.rmSync(this.scratchFile, {force: true});
+    await recordHistory(this.scratchFile, {...boundaries, edition}, walks);
+    await this.installDatabase(this.scratchFile);
+  }
+
+  async damageDatabase() {
+    fs.writeFileSync(this.scratchFile, 'not a database '.repeat(100));
     await this.installDatabase(this.scratchFile);
   }
 
   async installDatabase(file: string) {
     const {page} = this;
-    await this.open();
+    // The app makes the file that is then overwritten.
+    if (!page.url().startsWith(APP_URL)) await this.open();
     await page.goto('/blank');
     await expect
       .poll(() => page.evaluate(overwriteDatabase, `/${path.basename(file)}`))
@@ -123,7 +130,6 @@ export const test = base.extend<{app: App}>({
       if (!isLocal || request.method() !== 'GET') faults.push(url);
     });
     const scratch = `${SEEDS}/${testInfo.testId}.db`;
-    fs.rmSync(scratch, {force: true});
 
     await provide(new App(page, locale ?? 'en', scratch));
 

@@ -112,6 +112,9 @@ export async function visitEveryScreen(
   await at('summary-photos');
   await photo.click();
   await atButton('photo', 'photo.remove');
+  await app.press('photo.remove');
+  await atButton('remove-photo', 'removePhoto.confirm');
+  await app.press('common.cancel');
   await app.press('title.back');
   await app.press('common.save');
   await page.getByRole('button', {name: /km · /}).first().click();
@@ -123,4 +126,19 @@ export async function visitEveryScreen(
   await app.startWalk();
   await app.feed(t => stroll({lon: 139.76, lat: 35.68}, t, 20));
   await atMap('walk-abroad');
+
+  await app.damageDatabase();
+  await page.goto('/');
+  await atButton('read-failure', 'common.retry');
+
+  const walks = Array.from({length: 150}, (_, day) =>
+    stroll(CITY_HALL, day * 86_400_000, 2),
+  );
+  await app.seed(walks, 'an earlier edition');
+  await page.goto('/');
+  await expect(
+    page.getByRole('progressbar', {name: app.say('launch.upgradeTitle')}),
+  ).toBeVisible();
+  await at('upgrade');
+  await expect(app.button('home.start')).toBeVisible({timeout: 60_000});
 }
