@@ -2,13 +2,12 @@ import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {multiPolygon} from '@turf/helpers';
 import fs from 'node:fs';
 import whichPolygon from 'which-polygon';
-import {openBoundaries} from '../src/core/boundaries/pack';
 import {boxAround, type LonLat} from '../src/core/geo';
 import {offset, seededRandom} from '../tests/support/paths';
 import {ensurePack} from './boundaries/ensurePack';
-import {findSource} from './boundaries/findSource';
+import {openPack} from './boundaries/openPack';
 import {parseSource} from './boundaries/parseSource';
-import {PACK_FILE, projectPackOptions} from './boundaries/settings';
+import {projectPackOptions} from './boundaries/settings';
 import {runCommand} from './lib/command';
 
 // Holds the pack's lookup against an independent one over the untouched source:
@@ -18,12 +17,10 @@ const NEAR_BORDER_M = 1.05;
 const SAMPLES = 40;
 
 runCommand(async () => {
-  const options = projectPackOptions();
-  const file = await findSource(options);
+  const file = await ensurePack(projectPackOptions());
   if (!file) throw new Error('This check needs the real boundaries.');
-  await ensurePack(options);
 
-  const boundaries = openBoundaries(fs.readFileSync(PACK_FILE));
+  const boundaries = openPack();
   const dongs = parseSource(fs.readFileSync(file));
   const features = dongs.map(({code, shape}) => multiPolygon(shape, {code}));
   const query = whichPolygon({type: 'FeatureCollection', features});

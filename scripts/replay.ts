@@ -1,8 +1,7 @@
-import fs from 'node:fs';
 import path from 'node:path';
-import {openBoundaries} from '../src/core/boundaries/pack';
 import {ensurePack} from './boundaries/ensurePack';
-import {PACK_FILE, projectPackOptions} from './boundaries/settings';
+import {openPack} from './boundaries/openPack';
+import {projectPackOptions} from './boundaries/settings';
 import {runCommand} from './lib/command';
 import {readFixLog} from './replay/readFixLog';
 import {replayFixes} from './replay/replayFixes';
@@ -12,7 +11,7 @@ runCommand(async () => {
   if (!files.length) throw new Error('Usage: npm run -s replay -- FILE...');
 
   await ensurePack(projectPackOptions());
-  const boundaries = openBoundaries(fs.readFileSync(PACK_FILE));
+  const boundaries = openPack();
   for (const file of files) {
     // npm moves to the project's root, and says where it was called from.
     const fixes = readFixLog(path.resolve(process.env.INIT_CWD ?? '', file));

@@ -3,14 +3,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import english from '../../messages/en.json';
 import korean from '../../messages/ko.json';
-import {PACK_FILE} from '../../scripts/boundaries/settings';
-import {openBoundaries} from '../../src/core/boundaries/pack';
+import {openPack} from '../../scripts/boundaries/openPack';
 import type {Fix} from '../../src/core/recording/fix';
 import {recordHistory} from '../../tests/support/history';
 import {installScriptedGps} from './gps';
 import {APP_URL, SEEDS} from './settings';
 
-export const boundaries = openBoundaries(fs.readFileSync(PACK_FILE));
+export const boundaries = openPack();
 
 /** Drives the app as a walker does, in the page's language. */
 export class App {
@@ -59,7 +58,6 @@ export class App {
   }
 
   now = () => this.page.evaluate(() => Date.now());
-  skip = (ms: number) => this.page.evaluate(by => window.gps.skip(by), ms);
 
   /** Feeds fixes that start a second from now. */
   async feed(make: (startAt: number) => Fix[]) {

@@ -17,8 +17,11 @@ type Stamp = {builder: string; source: string | null; pack: string};
 const HOW_TO_GET_DATA =
   'To get the real ones, run "npm run boundaries" online with EXPO_OFFLINE unset, or set BOUNDARY_SOURCE to the GeoJSON file.';
 
-/** Builds the pack if it is stale. A failure leaves the last good pack in place. */
-export async function ensurePack(options: PackOptions): Promise<void> {
+/**
+ * Builds the pack if it is stale, and returns the source file that it found, if
+ * any. A failure leaves the last good pack in place.
+ */
+export async function ensurePack(options: PackOptions): Promise<string | null> {
   const {packFile, log} = options;
   const sourceFile = await findSource(options);
   const source = sourceFile && fingerprint(sourceFile);
@@ -37,7 +40,7 @@ export async function ensurePack(options: PackOptions): Promise<void> {
     }
     log(`Using STAND-IN boundaries, a made-up grid. ${HOW_TO_GET_DATA}`);
   }
-  if (isFresh) return;
+  if (isFresh) return sourceFile;
 
   log(`Building the boundary pack from ${sourceFile ?? 'the stand-in grid'}`);
   const pack = sourceFile ? packFromFile(sourceFile) : standInPack();
@@ -46,6 +49,7 @@ export async function ensurePack(options: PackOptions): Promise<void> {
     stampFile(packFile),
     JSON.stringify({builder, source, pack: sha256(pack)} satisfies Stamp),
   );
+  return sourceFile;
 }
 
 export function standInPack(): Uint8Array {

@@ -60,13 +60,8 @@ async function openServices(): Promise<Services> {
     if (AppState.currentState !== 'background') {
       await recorder.holdIfInterrupted();
     }
-    await recorder.watch(
-      ({walk}) => {
-        mirror.setWalk(walk);
-        mirror.setBoundaryVersion(boundaries.version);
-      },
-      {withRoute: false},
-    );
+    mirror.setBoundaryVersion(boundaries.version);
+    await recorder.watch(({walk}) => mirror.setWalk(walk), {withRoute: false});
     return {
       ...parts,
       recorder,

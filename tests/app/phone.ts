@@ -12,14 +12,13 @@ import {createElement} from 'react';
 import {AppState, Linking, PermissionsAndroid, Platform} from 'react-native';
 import {createMMKV} from 'react-native-mmkv';
 import {connectNodeSqlite} from '../../scripts/lib/nodeSqlite';
-import {LOCATION_TASK} from '../../src/device/location/source';
 import {defineLocationTask} from '../../src/device/location/task';
 import {lazyServices} from '../../src/device/services';
 import {App} from '../../src/ui/App';
 import {files} from '../fakes/fileSystem';
 import {gps, resetGps} from '../fakes/location';
 import {disk} from '../fakes/sqlite';
-import {tasks} from '../fakes/taskManager';
+import {callTask, tasks} from '../fakes/taskManager';
 import {recordHistory} from '../support/history';
 import {T0} from '../support/records';
 import {scratchFolders} from '../support/scratch';
@@ -123,18 +122,6 @@ export async function settle() {
 
 /** Moves the clock, with no timers running meanwhile. */
 export const jump = ms => jest.setSystemTime(Date.now() + ms);
-
-/** Calls the registered task with one batch, as the OS does. */
-export const callTask = fixes =>
-  tasks.get(LOCATION_TASK)({
-    error: null,
-    data: {
-      locations: fixes.map(({t, lat, lon, accuracyM}) => ({
-        timestamp: t,
-        coords: {latitude: lat, longitude: lon, accuracy: accuracyM},
-      })),
-    },
-  });
 
 export async function deliver(fixes) {
   await act(() => callTask(fixes));

@@ -6,14 +6,13 @@ import {LOCATION_TASK} from '../../src/device/location/source';
 import {files} from '../fakes/fileSystem';
 import {gps} from '../fakes/location';
 import {disk} from '../fakes/sqlite';
-import {tasks} from '../fakes/taskManager';
+import {callTask, tasks} from '../fakes/taskManager';
 import {nextEditionPack} from '../support/nextEdition';
 import {fixAt, offset, stroll, tour} from '../support/paths';
 import {T0} from '../support/records';
 import {cell, cells} from '../support/standIn';
 import {
   becomeAndroid,
-  callTask,
   count,
   databaseFile,
   deliver,

@@ -123,7 +123,7 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
     dongByCode: code => (dongsByCode ??= indexCodes()).get(code),
     dongAt(lon, lat) {
       const area = areaAt(lon, lat);
-      return area < 0 ? null : (dongs[area] ?? dong(area));
+      return area < 0 ? null : dong(area);
     },
     isNearKorea(lon, lat) {
       const reach = COASTAL_WATERS_DEGREES;

@@ -1,4 +1,5 @@
 import {metresBetween, type Place} from '../geo';
+import type {DongEntry} from '../progress/visits';
 import {asStored, type TrackPoint} from '../storage/points';
 import type {Fix} from './fix';
 
@@ -41,7 +42,7 @@ export type Ruling = {
   /** To be stored in order; a later one replaces an earlier one of the same time. */
   points: TrackPoint[];
   /** The accepted points at which the walk enters, or re-enters, a dong. */
-  entries: {dongCode: string; t: number}[];
+  entries: DongEntry[];
 };
 
 type DongAt = (place: Place) => string | null;

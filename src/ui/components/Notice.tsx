@@ -1,6 +1,7 @@
-import {Pressable, StyleSheet, View} from 'react-native';
-import {colors, pressed, TARGET} from '../lib/theme';
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../lib/theme';
 import {Icon} from './Icon';
+import {LinkButton} from './LinkButton';
 import {Text} from './Text';
 
 type NoticeAction = {label: string; onPress: () => void};
@@ -25,15 +26,7 @@ export function Notice({text, action, isCalm}: Props) {
           {text}
         </Text>
         {action && (
-          <Pressable
-            role="button"
-            onPress={action.onPress}
-            style={state => [styles.action, state.pressed && pressed]}
-          >
-            <Text variant="label" color={color} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Pressable>
+          <LinkButton {...action} color={color} style={styles.action} />
         )}
       </View>
     </View>
@@ -50,11 +43,5 @@ const styles = StyleSheet.create({
   },
   calm: {backgroundColor: colors.panel},
   body: {flex: 1},
-  action: {
-    minHeight: TARGET,
-    marginTop: -8,
-    marginBottom: -12,
-    justifyContent: 'center',
-  },
-  actionLabel: {textDecorationLine: 'underline'},
+  action: {marginTop: -8, marginBottom: -12},
 });

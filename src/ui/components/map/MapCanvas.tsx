@@ -11,7 +11,14 @@ import {
   ShapeSource,
 } from '@rnmapbox/maps';
 import type {FeatureCollection} from 'geojson';
-import {memo, useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentProps,
+} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 import type {LonLat} from '../../../core/geo';
@@ -161,7 +168,7 @@ function toElement(layer: Layer) {
     <Component
       key={layer.id}
       id={layer.id}
-      filter={layer.filter as ['match', ...string[]]}
+      filter={layer.filter as ComponentProps<typeof FillLayer>['filter']}
       minZoomLevel={layer.minzoom}
       maxZoomLevel={layer.maxzoom}
       belowLayerID={layerAbove(layer)}

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {defineMessages} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
@@ -7,7 +6,7 @@ import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useMarkAnnounced, useUnannounced} from '../../hooks/records/visits';
 import {useFormat} from '../../hooks/useFormat';
-import {useIsInFront} from '../../hooks/useIsInFront';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {colors} from '../../lib/theme';
 
 const TOAST_MS = 3000;
@@ -21,11 +20,10 @@ export function FirstVisitToast({walkId}: {walkId: string}) {
   const {t} = useFormat();
   const {boundaries} = useServices();
   const {mutate: markAnnounced} = useMarkAnnounced();
-  const isInFront = useIsInFront();
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const code = useUnannounced(walkId)?.[0];
 
-  const dong = code && isInFront && isFocused && boundaries.dongByCode(code);
+  const dong = code && isOnScreen && boundaries.dongByCode(code);
   const text = dong ? t(m.firstTime, {dong: dong.name}) : null;
 
   useEffect(() => {

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +7,7 @@ import {RoundButton} from '../../components/RoundButton';
 import {useLiveWalk} from '../../contexts/liveWalk';
 import {useCoverage, useNewDongs} from '../../hooks/records/visits';
 import {useFormat} from '../../hooks/useFormat';
-import {useIsInFront} from '../../hooks/useIsInFront';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
 import {titles} from '../../navigation/titles';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {FirstVisitToast} from './FirstVisitToast';
@@ -30,9 +29,8 @@ export function LiveMap({walkId}: {walkId: string}) {
   const [isFollowing, setIsFollowing] = useState(true);
 
   // Moving the camera with the screen off would only cost battery.
-  const isInFront = useIsInFront();
-  const isFocused = useIsFocused();
-  const centre = isFollowing && isInFront && isFocused ? position : null;
+  const isOnScreen = useIsOnScreen();
+  const centre = isFollowing && isOnScreen ? position : null;
   const shot = useMemo(() => centre && {centre, zoom: FOLLOW_ZOOM}, [centre]);
 
   return (

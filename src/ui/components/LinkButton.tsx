@@ -1,0 +1,30 @@
+import {Pressable, StyleSheet, type ViewStyle} from 'react-native';
+import {pressed, TARGET} from '../lib/theme';
+import {Text} from './Text';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  color?: string;
+  style?: ViewStyle;
+};
+
+/** An underlined action, for banners that have no room for a pill. */
+export function LinkButton({label, onPress, color, style}: Props) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={state => [styles.target, style, state.pressed && pressed]}
+    >
+      <Text variant="label" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: TARGET, justifyContent: 'center'},
+  label: {textDecorationLine: 'underline'},
+});
