@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-export const PORT = 8391;
+export const PORT = Number(process.env.E2E_PORT ?? 8391);
 export const APP_URL = `http://127.0.0.1:${PORT}`;
 /** Databases here are served too, so that a page can copy one in. */
 export const SEEDS = '.cache/seeds';

@@ -2,12 +2,13 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Photo} from '../../core/storage/photos';
 import type {LocationObstacle} from '../../device/location/types';
+import type {DongListParams, MapParams} from './mapRoutes';
 
 export type RecordingIntent = 'start' | 'resume';
 
 export type TabRoutes = {
   Home: undefined;
-  Map: undefined;
+  Map: MapParams;
   Stats: undefined;
   Shop: undefined;
   Settings: undefined;
@@ -19,7 +20,7 @@ export type Routes = {
   WalkSummary: {walkId: string};
   WalkDetail: {walkId: string};
   Photo: {walkId: string; photo: Photo & {uri: string}};
-  DongList: undefined;
+  DongList: DongListParams;
   ShareCard: undefined;
   Badges: undefined;
 

@@ -1,0 +1,2 @@
+export type MapParams = undefined;
+export type DongListParams = undefined;
