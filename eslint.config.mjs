@@ -11,7 +11,7 @@ const JEST_FILES = ['**/*.test.ts', 'tests/**'];
 
 const ban = (message, ...group) => ({group, message});
 const NO_NODE = ban('The app does not run in Node.', 'node:*', '**/scripts/**');
-const NO_MAPBOX = ban('Only MapCanvas.tsx may import it.', '@rnmapbox/*');
+const NO_MAPBOX = ban('It does not run in the browser.', '@rnmapbox/*');
 const NO_UI = ban('Imports run ui → device → core.', '**/ui/**');
 const NO_PLATFORM = ban(
   'The core is plain TypeScript.',
@@ -88,8 +88,9 @@ export default defineConfig(
   },
   restrictImports('src/core/**', NO_NODE, NO_MAPBOX, NO_UI, NO_PLATFORM),
   restrictImports('src/device/**', NO_NODE, NO_MAPBOX, NO_UI),
+  restrictImports('src/device/{mapbox,tileCache}.ts', NO_NODE, NO_UI),
   restrictImports('src/ui/**', NO_NODE, NO_MAPBOX),
-  restrictImports('src/ui/components/map/MapCanvas.tsx', NO_NODE),
+  restrictImports('src/ui/map/MapCanvas.tsx', NO_NODE),
   {
     name: 'tests',
     files: JEST_FILES,

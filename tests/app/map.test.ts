@@ -1,8 +1,8 @@
 import {Camera, MapView, ShapeSource} from '@rnmapbox/maps';
 import {act, screen} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';
-import {MapOverlay} from '../../src/ui/components/map/MapOverlay';
-import {SOURCE_LAYERS} from '../../src/ui/components/map/layers';
+import {MapOverlay} from '../../src/ui/map/MapOverlay';
+import {SOURCE_LAYERS} from '../../src/ui/map/layers';
 import {fixAt, offset, stroll, tour} from '../support/paths';
 import {T0} from '../support/records';
 import {cell, cells, codeOf} from '../support/standIn';

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {listPhotos} from '../../../core/storage/photos';
 import {mirror} from '../../../device/mirror';
 import {outbox} from '../../../device/outbox/outbox';
-import {clearTileCache} from '../../components/map/MapCanvas';
+import {clearTileCache} from '../../../device/tileCache';
 import {useServices} from '../../contexts/services';
 import {common} from '../../lib/commonMessages';
 import {useAppNavigation} from '../../navigation/useAppNavigation';

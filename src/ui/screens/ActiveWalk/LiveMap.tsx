@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {DongMap} from '../../components/map/DongMap';
-import {MapOverlay, OverlayRow} from '../../components/map/MapOverlay';
+import {DongMap} from '../../map/DongMap';
+import {MapOverlay, OverlayRow} from '../../map/MapOverlay';
 import {RoundButton} from '../../components/RoundButton';
 import {useLiveWalk} from '../../contexts/liveWalk';
 import {useCoverage, useNewDongs} from '../../hooks/records/visits';

@@ -1,9 +1,9 @@
 import type {Boundaries, Dong} from '../../../core/boundaries/pack';
 import type {LonLat} from '../../../core/geo';
-import {frame, toScreen} from '../../components/map/camera';
-import {dotRadius} from '../../components/map/features';
-import {remoteIslands} from '../../components/map/islands';
-import {countryShot} from '../../components/map/shots';
+import {frame, toScreen} from '../../map/camera';
+import {dotRadius} from '../../map/features';
+import {remoteIslands} from '../../map/islands';
+import {countryShot} from '../../map/shots';
 
 /** The card's size in pixels, and the units of everything drawn on it. */
 export const CARD = {width: 1080, height: 1350};

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {DongMap} from '../../components/map/DongMap';
-import {routeShot} from '../../components/map/shots';
+import {DongMap} from '../../map/DongMap';
+import {routeShot} from '../../map/shots';
 import {Notice} from '../../components/Notice';
 import {useCoverage, useNewDongs} from '../../hooks/records/visits';
 import {useRoute} from '../../hooks/records/walks';

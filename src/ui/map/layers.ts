@@ -5,8 +5,8 @@ import type {
   LineLayerSpecification,
   StyleSpecification,
 } from 'maplibre-gl';
-import {TILE_URL} from '../../../device/buildSettings';
-import {colors} from '../../lib/theme';
+import {TILE_URL} from '../../device/buildSettings';
+import {colors} from '../lib/theme';
 
 // The map's whole look, in the style language that both renderers share.
 

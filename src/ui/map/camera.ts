@@ -1,5 +1,5 @@
-import type {Box, LonLat} from '../../../core/geo';
-import {unwrap} from '../../lib/route';
+import type {Box, LonLat} from '../../core/geo';
+import {unwrap} from '../lib/route';
 
 // Web Mercator, as both renderers use it. All framing is worked out here, so
 // that they need only a centre and a zoom.

@@ -1,13 +1,10 @@
 import {
   Camera as CameraControl,
   CircleLayer,
-  clearData,
   FillLayer,
   LineLayer,
   MapView,
   MarkerView,
-  setAccessToken,
-  setTelemetryEnabled,
   ShapeSource,
 } from '@rnmapbox/maps';
 import type {FeatureCollection} from 'geojson';
@@ -21,8 +18,8 @@ import {
 } from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
-import type {LonLat} from '../../../core/geo';
-import {MAPBOX_TOKEN} from '../../../device/buildSettings';
+import type {LonLat} from '../../core/geo';
+import {prepareMapbox} from '../../device/mapbox';
 import {MAX_ZOOM, MIN_ZOOM, type Camera} from './camera';
 import type {CanvasProps} from './canvas';
 import {
@@ -37,24 +34,6 @@ import {
 import {MapLabel} from './MapLabel';
 
 const STYLE_JSON = JSON.stringify(BASE_STYLE);
-
-let preparing: Promise<void> | undefined;
-
-/** Telemetry must be off before any map exists, and that call needs the token. */
-function prepareMapbox() {
-  return (preparing ??= (async () => {
-    // Android's SDK would crash the app, not throw here.
-    if (!MAPBOX_TOKEN) throw new Error('This build has no Mapbox token.');
-    await setAccessToken(MAPBOX_TOKEN);
-    setTelemetryEnabled(false);
-  })());
-}
-
-export async function clearTileCache() {
-  if (!MAPBOX_TOKEN) return;
-  await prepareMapbox();
-  await clearData();
-}
 
 export function MapCanvas(props: CanvasProps) {
   const {ref, sources, labels, isInteractive, onCameraChange, onPress} = props;

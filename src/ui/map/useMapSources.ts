@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import type {LonLat} from '../../../core/geo';
-import {EMPTY_ROUTE, type Route} from '../../lib/route';
+import type {Boundaries, Dong} from '../../core/boundaries/pack';
+import type {LonLat} from '../../core/geo';
+import {EMPTY_ROUTE, type Route} from '../lib/route';
 import type {CanvasProps} from './canvas';
 import {
   districtFeatures,

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../../lib/theme';
-import {Text} from '../Text';
+import {colors} from '../lib/theme';
+import {Text} from '../components/Text';
 import {LABEL_FONT_SIZE} from './labels';
 
 export function MapLabel({text, isStrong}: {text: string; isStrong: boolean}) {

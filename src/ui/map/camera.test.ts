@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {boxContains} from '../../../core/geo';
+import {boxContains} from '../../core/geo';
 import {frame, toScreen, viewBox} from './camera';
 import {coverView, NO_REGIONS} from './regions';
 

@@ -1,5 +1,5 @@
-import type {Boundaries} from '../../../core/boundaries/pack';
-import type {LonLat} from '../../../core/geo';
+import type {Boundaries} from '../../core/boundaries/pack';
+import type {LonLat} from '../../core/geo';
 
 type Island = {
   name: string;

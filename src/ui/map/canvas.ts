@@ -1,6 +1,6 @@
 import type {FeatureCollection} from 'geojson';
 import type {Ref} from 'react';
-import type {LonLat} from '../../../core/geo';
+import type {LonLat} from '../../core/geo';
 import type {Camera} from './camera';
 import type {Label} from './labels';
 import type {SourceId} from './layers';

@@ -1,6 +1,6 @@
-import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import {boxAround} from '../../../core/geo';
-import {routeEnd, type Route} from '../../lib/route';
+import type {Boundaries, Dong} from '../../core/boundaries/pack';
+import {boxAround} from '../../core/geo';
+import {routeEnd, type Route} from '../lib/route';
 import type {Shot} from './camera';
 import {CLOSE_ZOOM} from './layers';
 

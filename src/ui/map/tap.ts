@@ -1,6 +1,6 @@
-import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import type {LonLat} from '../../../core/geo';
-import {TARGET} from '../../lib/theme';
+import type {Boundaries, Dong} from '../../core/boundaries/pack';
+import type {LonLat} from '../../core/geo';
+import {TARGET} from '../lib/theme';
 import {project} from './camera';
 import {CLOSE_ZOOM} from './layers';
 

@@ -35,9 +35,6 @@ import {MapLabel} from './MapLabel';
 const ATTRIBUTION =
   '<a href="https://www.mapbox.com/about/maps" target="_blank">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright" target="_blank">© OpenStreetMap</a>';
 
-/** A page cannot clear the browser's HTTP cache. */
-export const clearTileCache = () => Promise.resolve();
-
 function fullStyle(): StyleSpecification {
   const [water, ...tiles] = BASE_STYLE.layers;
   const layers = SOURCE_IDS.flatMap(source =>

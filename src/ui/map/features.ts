@@ -1,7 +1,7 @@
 import type {Feature, FeatureCollection, Geometry} from 'geojson';
-import type {Areas, Shape} from '../../../core/boundaries/areas';
-import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import type {Box, LonLat} from '../../../core/geo';
+import type {Areas, Shape} from '../../core/boundaries/areas';
+import type {Boundaries, Dong} from '../../core/boundaries/pack';
+import type {Box, LonLat} from '../../core/geo';
 import {remoteIslands} from './islands';
 
 // The GeoJSON of each source in layers.ts.

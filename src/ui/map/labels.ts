@@ -1,5 +1,5 @@
-import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import {boxContains, type LonLat} from '../../../core/geo';
+import type {Boundaries, Dong} from '../../core/boundaries/pack';
+import {boxContains, type LonLat} from '../../core/geo';
 import {
   project,
   toScreen,

@@ -1,5 +1,5 @@
-import type {Level} from '../../../core/boundaries/pack';
-import {boxContains, type Box} from '../../../core/geo';
+import type {Level} from '../../core/boundaries/pack';
+import {boxContains, type Box} from '../../core/geo';
 import {clamp, viewBox, type Camera, type Size} from './camera';
 import {CLOSE_ZOOM, DISTRICT_ZOOM} from './layers';
 

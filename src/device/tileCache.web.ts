@@ -1,0 +1,2 @@
+/** A page cannot clear the browser's HTTP cache. */
+export const clearTileCache = () => Promise.resolve();
