@@ -3,6 +3,7 @@ import 'tsx/cjs'; // Lets this file import the TypeScript plugins.
 import type {ExpoConfig} from 'expo/config';
 import english from './messages/native/en.json';
 import {version} from './package.json';
+import {withBackgroundLaunch} from './plugins/withBackgroundLaunch';
 import {withLocationModeOnly} from './plugins/withLocationModeOnly';
 import {withoutCloudBackup} from './plugins/withoutCloudBackup';
 
@@ -36,12 +37,13 @@ const config: ExpoConfig = {
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_VISUAL_USER_SELECTED',
       'SYSTEM_ALERT_WINDOW',
-      'VIBRATE',
     ].map(name => `android.permission.${name}`),
   },
   web: {name: 'Neighborhood Walk Tracker', favicon: './assets/icon.png'},
   plugins: [
     '@rnmapbox/maps',
+    // Apps built for iOS 27 stop at launch unless they use scenes.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     ['expo-localization', {supportedLocales: ['en', 'ko']}],
     [
       'expo-location',
@@ -50,7 +52,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           texts.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked, but the App Store wants it: the library links CoreMotion.
+        motionUsagePermission: texts.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -84,4 +87,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutCloudBackup(withLocationModeOnly(config));
+export default withBackgroundLaunch(
+  withoutCloudBackup(withLocationModeOnly(config)),
+);

@@ -1,14 +1,20 @@
-import {execFileSync, execSync} from 'node:child_process';
+import {execSync} from 'node:child_process';
 import fs from 'node:fs';
+import path from 'node:path';
 import english from '../messages/native/en.json';
+import korean from '../messages/native/ko.json';
+import {scratchFolders} from '../tests/support/scratch';
+import {startRuntimeAtLaunch} from './withBackgroundLaunch';
 import {excludeFromBackup} from './withoutCloudBackup';
 
-const config = JSON.parse(
-  execSync('npx expo config --type introspect --json', {
+const expo = (command, cwd) =>
+  execSync(`npx expo ${command}`, {
+    cwd,
     encoding: 'utf8',
     env: {...process.env, APP_VARIANT: 'production', EXPO_OFFLINE: '1'},
-  }),
-);
+  });
+
+const config = JSON.parse(expo('config --type introspect --json'));
 const {manifest} = config._internal.modResults.android.manifest;
 const {infoPlist} = config._internal.modResults.ios;
 
@@ -68,20 +74,50 @@ test('cloud backup is off on Android', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test("cloud backup is off on iOS, in Expo's own app delegate", () => {
-  const template = execFileSync(
-    'tar',
-    [
-      '-xzOf',
-      'node_modules/expo/template.tgz',
-      'package/ios/HelloWorld/AppDelegate.swift',
-    ],
-    {encoding: 'utf8'},
+describe('the generated iOS project', () => {
+  const project = scratchFolders()();
+  const read = file =>
+    fs.readFileSync(`${project}/ios/WalkTracker/${file}`, 'utf8');
+
+  beforeAll(() => {
+    for (const name of ['app.config.ts', 'package.json'])
+      fs.copyFileSync(name, `${project}/${name}`);
+    for (const name of ['assets', 'messages', 'node_modules', 'plugins'])
+      fs.symlinkSync(path.resolve(name), `${project}/${name}`);
+    expo('prebuild --platform ios --no-install', project);
+  });
+
+  test('uses scenes, and leaves the window to them', () => {
+    expect(read('Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+    );
+    expect(read('AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+    expect(read('AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
+  test('turns off cloud backup, then starts JavaScript without a scene', () => {
+    expect(read('AppDelegate.swift')).toMatch(
+      /didFinishLaunching[^]*documentDirectory[^]*isExcludedFromBackup = true[^]*reactNativeFactory = factory[^]*initializeReactHost[^]*return super.application\(application, didFinish/,
+    );
+  });
+
+  test.each([excludeFromBackup, startRuntimeAtLaunch])(
+    '%p changes the delegate once, and refuses one that it does not know',
+    change => {
+      expect(change(read('AppDelegate.swift'))).toBe(read('AppDelegate.swift'));
+      expect(() => change('class Other {}')).toThrow('no launch handler');
+    },
   );
-  const changed = excludeFromBackup(template);
-  expect(changed).toMatch(
-    /didFinishLaunching[^]*documentDirectory[^]*isExcludedFromBackup = true[^]*startReactNative/,
-  );
-  expect(excludeFromBackup(changed)).toBe(changed);
-  expect(() => excludeFromBackup('class Other {}')).toThrow('iCloud');
+
+  test.each([
+    ['en', english],
+    ['ko', korean],
+  ])('explains the motion permission in %s', (language, {ios}) => {
+    expect(read('Info.plist')).toContain('NSMotionUsageDescription');
+    expect(read(`Supporting/${language}.lproj/InfoPlist.strings`)).toContain(
+      `NSMotionUsageDescription = "${ios.NSMotionUsageDescription}"`,
+    );
+  });
 });
