@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {DOUBLE_TAP} from '../src/ui/lib/doubleTap';
 import {offset, stroll} from '../tests/support/paths';
 import {boundaries, test} from './support/app';
 import {mapOn} from './support/map';
@@ -144,6 +145,40 @@ test('a memo and photos survive a reload, and Delete all removes them', async ({
   await app.press('deleteAll.lastConfirm');
   await expect(page.getByRole('dialog')).toBeHidden();
   expect([await storedPhotos(), await filesHoldMemo()]).toEqual([0, false]);
+});
+
+test('a double tap counts once, whatever comes under it', async ({
+  app,
+  page,
+}) => {
+  // Both taps carry their own times, so a slow machine cannot pull them apart.
+  const input = await page.context().newCDPSession(page);
+  async function doubleTap(id, isAnswered) {
+    await page.waitForTimeout(DOUBLE_TAP.withinMs);
+    const {x, y, width, height} = await app.button(id).boundingBox();
+    const start = Date.now() / 1000;
+    for (const timestamp of [start, start + 0.25]) {
+      for (const type of ['mousePressed', 'mouseReleased']) {
+        const at = {x: x + width / 2, y: y + height / 2, timestamp};
+        await input.send('Input.dispatchMouseEvent', {
+          type,
+          button: 'left',
+          clickCount: 1,
+          ...at,
+        });
+      }
+      await expect(isAnswered).toBeVisible();
+    }
+    await page.waitForTimeout(DOUBLE_TAP.withinMs);
+    await expect(isAnswered).toBeVisible();
+  }
+
+  await app.openWithGps();
+  await app.startWalk();
+  await doubleTap('activeWalk.pause', app.button('activeWalk.resume'));
+  await doubleTap('common.end', app.button('endWalk.discard'));
+  await doubleTap('endWalk.discard', app.button('home.start'));
+  expect(await page.evaluate(() => window.gps.isWatching())).toBe(false);
 });
 
 test('the demo fills dongs and leaves the real records alone', async ({

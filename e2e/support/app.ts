@@ -1,10 +1,12 @@
-import {test as base, expect, type Page} from '@playwright/test';
+import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
+import {setTimeout as delay} from 'node:timers/promises';
 import english from '../../messages/en.json';
 import korean from '../../messages/ko.json';
 import {openPack} from '../../scripts/boundaries/openPack';
 import type {Fix} from '../../src/core/recording/fix';
+import {DOUBLE_TAP} from '../../src/ui/lib/doubleTap';
 import {recordHistory} from '../../tests/support/history';
 import {installScriptedGps} from './gps';
 import {APP_URL, SEEDS} from './settings';
@@ -13,6 +15,8 @@ export const boundaries = openPack();
 
 /** Drives the app as a walker does, in the page's language. */
 export class App {
+  private lastTap = {x: 0, y: 0, at: 0};
+
   constructor(
     readonly page: Page,
     private language: string,
@@ -29,10 +33,26 @@ export class App {
   button = (id: keyof typeof english) =>
     this.page.getByRole('button', {name: this.say(id), exact: true}).last();
 
-  press = (id: keyof typeof english) => this.button(id).click();
+  /** Like a walker, it does not tap one place twice in a row by accident. */
+  async tap(target: Locator) {
+    const {lastTap} = this;
+    await target.scrollIntoViewIfNeeded();
+    const box = (await target.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (
+      Math.hypot(x - lastTap.x, y - lastTap.y) <
+      DOUBLE_TAP.withinPoints * 2
+    ) {
+      await delay(Math.max(0, lastTap.at + DOUBLE_TAP.withinMs - Date.now()));
+    }
+    await target.click();
+    this.lastTap = {x, y, at: Date.now()};
+  }
+
+  press = (id: keyof typeof english) => this.tap(this.button(id));
 
   tab = (id: keyof typeof english) =>
-    this.page.getByRole('tab', {name: this.say(id)}).click();
+    this.tap(this.page.getByRole('tab', {name: this.say(id)}));
 
   async open() {
     await this.page.goto('/');

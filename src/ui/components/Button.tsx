@@ -1,12 +1,8 @@
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {ActivityIndicator, StyleSheet, type ViewStyle} from 'react-native';
 import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {colors, floating, pressed, TARGET} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 type Props = {
@@ -25,12 +21,12 @@ export function Button(props: Props) {
   // Large text needs the room of the icon and the padding.
   const isTextLarge = useIsTextLarge();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={state => [
         styles.button,
         look,
@@ -47,7 +43,7 @@ export function Button(props: Props) {
       <Text variant="strong" color={color} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,5 +1,6 @@
-import {Pressable, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import {pressed, TARGET} from '../lib/theme';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 type Props = {
@@ -12,7 +13,7 @@ type Props = {
 /** An underlined action, for banners that have no room for a pill. */
 export function LinkButton({label, onPress, color, style}: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       style={state => [styles.target, style, state.pressed && pressed]}
@@ -20,7 +21,7 @@ export function LinkButton({label, onPress, color, style}: Props) {
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,6 +1,7 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {floating, pressed, TARGET} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
+import {Tappable} from './Tappable';
 
 type Props = {
   icon: IconName;
@@ -12,10 +13,10 @@ type Props = {
 
 export function RoundButton({icon, label, onPress, isFlat}: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={state => [
         styles.button,
         !isFlat && floating,
@@ -23,7 +24,7 @@ export function RoundButton({icon, label, onPress, isFlat}: Props) {
       ]}
     >
       <Icon name={icon} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, pressed} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 type Props = {
@@ -40,15 +41,15 @@ export function Row(props: Props) {
     );
   }
   return (
-    <Pressable
+    <Tappable
       role={props.role ?? 'button'}
       aria-expanded={props.isExpanded}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={state => [styles.row, state.pressed && pressed]}
     >
       {content}
       <Icon name={cue} color={colors.outline} />
-    </Pressable>
+    </Tappable>
   );
 }
 

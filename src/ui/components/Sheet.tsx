@@ -2,7 +2,6 @@ import {useEffect, type ReactNode} from 'react';
 import {
   BackHandler,
   Platform,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -14,6 +13,7 @@ import {colors, MARGIN} from '../lib/theme';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
+import {Tappable} from './Tappable';
 import {Text} from './Text';
 
 type Props = {
@@ -48,7 +48,7 @@ export function Sheet(props: Props) {
 
   return (
     <View style={styles.scrim}>
-      <Pressable
+      <Tappable
         aria-hidden
         tabIndex={-1}
         disabled={isLocked}
