@@ -64,8 +64,9 @@ jest.mock('expo-image', () => ({Image: 'Image'}));
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-mmkv', () => {
-  const storage = jest.requireActual('react-native-mmkv').createMMKV();
-  return {createMMKV: () => storage};
+  const {createMMKV} = jest.requireActual('react-native-mmkv');
+  const stores = {};
+  return {createMMKV: ({id} = {id: 'mirror'}) => (stores[id] ??= createMMKV())};
 });
 jest.mock(
   'react-native-safe-area-context',

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import {AppState, Linking, PermissionsAndroid, Platform} from 'react-native';
-import {isLimited, type LocationAccess, type LocationStatus} from './types';
+import {notes} from '../notes';
+import {obstacleIn, type LocationAccess, type LocationStatus} from './types';
 
 const NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
 
@@ -27,11 +28,22 @@ async function check(): Promise<LocationStatus> {
   return canNotify ? 'always' : 'noNotifications';
 }
 
+/** So it is for a walker who refused location, and then allowed it in settings. */
+async function hasMoreToAsk() {
+  // iOS forgets at each launch that "Always" was asked for.
+  if (notes.read('hasAskedAll')) return false;
+  const status = await check();
+  if (status !== 'whileUsing') return status === 'noNotifications';
+  const background = await Location.getBackgroundPermissionsAsync();
+  return background.status === Location.PermissionStatus.UNDETERMINED;
+}
+
 async function request(): Promise<LocationStatus> {
   await Location.requestForegroundPermissionsAsync();
-  if (isLimited(await check())) {
+  if (!obstacleIn(await check())) {
     await Location.requestBackgroundPermissionsAsync();
     if (asksForNotifications()) await PermissionsAndroid.request(NOTIFICATIONS);
+    notes.write('hasAskedAll', true);
   }
   // A prompt answers before the app is back in front, where updates must start.
   await inFront();
@@ -51,6 +63,7 @@ function inFront(): Promise<void> {
 
 export const locationAccess: LocationAccess = {
   check,
+  hasMoreToAsk,
   request,
   openSettings: status =>
     status === 'switchedOff' && Platform.OS === 'android'

@@ -26,6 +26,7 @@ async function request(): Promise<LocationStatus> {
 
 export const locationAccess: LocationAccess = {
   check,
+  hasMoreToAsk: () => Promise.resolve(false),
   request,
   openSettings: null,
 };

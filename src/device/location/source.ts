@@ -1,7 +1,9 @@
 import * as Location from 'expo-location';
 import {defineMessages} from 'react-intl';
+import {AppState, Platform} from 'react-native';
 import type {FixSource} from '../../core/recording/fix';
 import {phoneIntl} from '../intl';
+import {notes} from '../notes';
 
 export const LOCATION_TASK = 'record-walk';
 const FIX_INTERVAL_MS = 2500;
@@ -14,28 +16,48 @@ const m = defineMessages({
   },
 });
 
+export const isUpdating = () =>
+  Location.hasStartedLocationUpdatesAsync(LOCATION_TASK);
+
+async function start() {
+  const intl = phoneIntl();
+  await Location.startLocationUpdatesAsync(LOCATION_TASK, {
+    accuracy: Location.Accuracy.Highest,
+    timeInterval: FIX_INTERVAL_MS,
+    distanceInterval: 0,
+    activityType: Location.ActivityType.Fitness,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: intl.formatMessage(m.title),
+      notificationBody: intl.formatMessage(m.body),
+      killServiceOnDestroy: false,
+    },
+  });
+}
+
+/**
+ * expo-location stops only a service that it has bound to, and a task that it
+ * restored in a new process is not bound. Starting again binds it, which Android
+ * allows only while the app is in front.
+ */
+async function bindService() {
+  if (!notes.read('mayHaveService') || AppState.currentState !== 'active')
+    return;
+  await start();
+  notes.remove('mayHaveService');
+}
+
 /** Fixes reach the recorder through the task, which outlives any subscriber. */
 export const fixSource: FixSource = {
   async subscribe() {
-    const intl = phoneIntl();
-    await Location.startLocationUpdatesAsync(LOCATION_TASK, {
-      accuracy: Location.Accuracy.Highest,
-      timeInterval: FIX_INTERVAL_MS,
-      distanceInterval: 0,
-      activityType: Location.ActivityType.Fitness,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: {
-        notificationTitle: intl.formatMessage(m.title),
-        notificationBody: intl.formatMessage(m.body),
-        killServiceOnDestroy: false,
-      },
-    });
+    await start();
+    if (Platform.OS === 'android') notes.write('mayHaveService', true);
   },
 
   async stop() {
-    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) {
+    await bindService().catch(() => {});
+    if (await isUpdating())
       await Location.stopLocationUpdatesAsync(LOCATION_TASK);
-    }
   },
 };

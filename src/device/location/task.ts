@@ -2,6 +2,7 @@ import {defineTask} from 'expo-task-manager';
 import type {Fix} from '../../core/recording/fix';
 import {mirror} from '../mirror';
 import type {GetServices} from '../services';
+import {createRuntimeKeeper} from './runtime';
 import {fixSource, LOCATION_TASK} from './source';
 import {toFix, type ReportedPosition} from './toFix';
 
@@ -11,6 +12,7 @@ type TaskData = {locations?: ReportedPosition[]} | null;
 
 export function defineLocationTask(getServices: GetServices) {
   const thin = createThinner();
+  const keepRuntime = createRuntimeKeeper();
   /** Fixes that came while the database would not open. */
   let waiting: Fix[] = [];
 
@@ -26,6 +28,7 @@ export function defineLocationTask(getServices: GetServices) {
       waiting = [];
       await fixSource.stop();
     }
+    await keepRuntime();
   });
 }
 

@@ -6,6 +6,8 @@ export type LocationStatus =
 
 export type LocationAccess = {
   check(): Promise<LocationStatus>;
+  /** Walks can be recorded, but the prompts that follow the first were never shown. */
+  hasMoreToAsk(): Promise<boolean>;
   /** Shows whichever prompts the system still allows. */
   request(): Promise<LocationStatus>;
   /** Null where there is no settings page to open. */
@@ -14,10 +16,10 @@ export type LocationAccess = {
 
 /** What keeps a walk from being recorded, if anything does. */
 export function obstacleIn(status: LocationStatus): LocationObstacle | null {
-  if (status === 'always' || isLimited(status)) return null;
+  if (status === 'always' || status === 'noNotifications' || isLimited(status))
+    return null;
   return status === 'unasked' ? 'denied' : status;
 }
 
 /** A walk is recorded, but perhaps not with the screen off. */
-export const isLimited = (status?: LocationStatus) =>
-  status === 'whileUsing' || status === 'noNotifications';
+export const isLimited = (status?: LocationStatus) => status === 'whileUsing';
