@@ -16,9 +16,10 @@ import {defineLocationTask} from '../../src/device/location/task';
 import {lazyServices} from '../../src/device/services';
 import {App} from '../../src/ui/App';
 import {files} from '../fakes/fileSystem';
-import {gps, resetGps} from '../fakes/location';
+import {resetAlbum} from '../fakes/images';
+import {endGpsProcess, gps, resetGps} from '../fakes/location';
 import {disk} from '../fakes/sqlite';
-import {callTask, tasks} from '../fakes/taskManager';
+import {callTask, screenless, tasks} from '../fakes/taskManager';
 import {recordHistory} from '../support/history';
 import {T0} from '../support/records';
 import {scratchFolders} from '../support/scratch';
@@ -35,15 +36,11 @@ export const databaseFile = () => `${disk.folder}/walks.db`;
 beforeEach(() => {
   jest.useFakeTimers({now: T0});
   jest.clearAllMocks();
-  files.root = newFolder();
+  installIn(newFolder());
   Object.assign(files, {pickedFolder: null, bytesLeft: Infinity});
-  Object.assign(disk, {
-    folder: `${files.root}/documents`,
-    beforeStatement() {},
-  });
-  for (const name of ['documents', 'cache'])
-    fs.mkdirSync(`${files.root}/${name}`);
-  createMMKV().clearAll();
+  disk.beforeStatement = () => {};
+  for (const id of ['mirror', 'notes']) createMMKV({id}).clearAll();
+  resetAlbum();
   resetGps();
   installPack(STAND_IN_FILE);
   setLanguage('en');
@@ -58,6 +55,14 @@ beforeEach(() => {
 });
 
 afterEach(kill);
+
+/** Puts the app's folders under this one. */
+export function installIn(root) {
+  files.root = root;
+  disk.folder = `${root}/documents/SQLite`;
+  for (const folder of [disk.folder, `${root}/cache`])
+    fs.mkdirSync(folder, {recursive: true});
+}
 
 export function installPack(file) {
   Asset.fromModule.mockReturnValue({
@@ -82,6 +87,9 @@ export function becomeAndroid({allowsNotifications = true} = {}) {
 /** Starts a process with no screen, as the OS does for the task. */
 export function wake(appState = 'background') {
   AppState.currentState = appState;
+  screenless.calls = {pending: 0, endedAt: Infinity};
+  screenless.reboot =
+    Platform.OS === 'android' && appState === 'background' ? wake : null;
   getServices = lazyServices();
   defineLocationTask(getServices);
 }
@@ -89,7 +97,8 @@ export function wake(appState = 'background') {
 /** Shows the app, in the running process if there is one. */
 export async function launch() {
   if (!getServices) wake('active');
-  AppState.currentState = 'active';
+  screenless.reboot = null;
+  if (AppState.currentState !== 'active') await setAppState('active');
   render(createElement(App, {getServices}));
   await settle();
 }
@@ -101,6 +110,8 @@ export async function kill() {
   for (const db of disk.open) db.close();
   disk.open.clear();
   tasks.clear();
+  appStateListeners.clear();
+  endGpsProcess();
   getServices = undefined;
 }
 
@@ -118,6 +129,13 @@ export async function pass(ms) {
 /** Lets pending work finish, without moving the clock. */
 export async function settle() {
   for (let round = 0; round < 6; round++) await pass(0);
+}
+
+/** Holds a fake's call at `wait` until `open`. */
+export function gate() {
+  let release;
+  const opened = new Promise(resolve => (release = resolve));
+  return {wait: () => opened, open: () => (release(), settle())};
 }
 
 /** Moves the clock, with no timers running meanwhile. */
@@ -144,6 +162,17 @@ export async function press(name, role = 'button') {
   await settle();
 }
 
+let touchTime = 0;
+
+/** A finger's tap, on whichever control is at that place by then. */
+export async function tap(element, {x = 200, y = 700, afterMs = 1000} = {}) {
+  touchTime += afterMs;
+  fireEvent.press(element, {
+    nativeEvent: {pageX: x, pageY: y, timestamp: touchTime},
+  });
+  await settle();
+}
+
 export async function openTab(name) {
   fireEvent.press(screen.getByLabelText(name));
   await settle();
@@ -165,6 +194,13 @@ export async function startWalk() {
 export async function endWalk() {
   await press('End');
   await press('End walk');
+}
+
+export async function deleteAll() {
+  await openTab('Settings');
+  await press('Delete all records');
+  await press('Delete all');
+  await press('Delete for good');
 }
 
 /** Past walks, recorded before this test's app is launched. */

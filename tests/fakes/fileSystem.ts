@@ -5,6 +5,12 @@ import path from 'node:path';
 
 export const files = {root: '', pickedFolder: null, bytesLeft: Infinity};
 
+export const FileMode = {WriteOnly: 'w'};
+
+/** A folder that the walker picked is on another drive, behind a content URI. */
+const isPicked = uri =>
+  files.pickedFolder && uri.startsWith(files.pickedFolder);
+
 class Entry {
   constructor(...parts) {
     this.uri = path.join(...parts.map(part => part.uri ?? part));
@@ -14,6 +20,9 @@ class Entry {
   }
   get exists() {
     return fs.existsSync(this.uri);
+  }
+  get size() {
+    return fs.statSync(this.uri).size;
   }
   delete() {
     fs.rmSync(this.uri, {recursive: true});
@@ -28,6 +37,16 @@ export class Directory extends Entry {
   create({idempotent}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.uri);
   }
+  createFile(name) {
+    const file = new File(this, name);
+    // Android's folders rename a second file of the same name.
+    if (file.exists) return this.createFile(`copy of ${name}`);
+    fs.writeFileSync(file.uri, '');
+    return file;
+  }
+  info() {
+    return {files: fs.readdirSync(this.uri)};
+  }
   list() {
     return fs.readdirSync(this.uri).map(name => new File(this, name));
   }
@@ -37,22 +56,26 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.uri));
   }
-  create({intermediates}) {
+  create({intermediates, overwrite}) {
     if (intermediates) fs.mkdirSync(path.dirname(this.uri), {recursive: true});
-    fs.writeFileSync(this.uri, '', {flag: 'wx'});
+    fs.writeFileSync(this.uri, '', {flag: overwrite ? 'w' : 'wx'});
   }
-  open() {
+  open(mode) {
+    if (isPicked(this.uri) && mode !== 'w') throw new Error('Opened read-only');
     return {
       writeBytes: bytes => {
-        files.bytesLeft -= bytes.length;
-        if (files.bytesLeft < 0) throw new Error('No space left on device');
+        if (!isPicked(this.uri) && (files.bytesLeft -= bytes.length) < 0) {
+          throw new Error('No space left on device');
+        }
         fs.appendFileSync(this.uri, bytes);
       },
       close() {},
     };
   }
-  async copy(folder) {
-    fs.copyFileSync(this.uri, path.join(folder.uri, this.name));
+  rename(name) {
+    const target = new File(path.dirname(this.uri), name);
+    if (target.exists) throw new Error('The destination already exists');
+    fs.renameSync(this.uri, (this.uri = target.uri));
   }
   async move(target) {
     fs.renameSync(this.uri, target.uri);

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {files} from './fileSystem';
 
@@ -5,23 +6,50 @@ import {files} from './fileSystem';
 
 function writeTemporary(folder, content) {
   fs.mkdirSync(`${files.root}/cache/${folder}`, {recursive: true});
-  const uri = `${fs.mkdtempSync(`${files.root}/cache/${folder}/`)}/image`;
+  const uri = `${files.root}/cache/${folder}/${randomUUID()}.jpg`;
   fs.writeFileSync(uri, content);
   return uri;
 }
 
-export const album = {picks: [], isCameraAllowed: true};
+const FRESH = {
+  picks: [],
+  isCameraAllowed: true,
+  /**
+   * What Android does to the app behind the picker: 'destroyed' leaves a pending
+   * result, and 'killed' only the camera's file.
+   */
+  fate: null,
+  pending: null,
+  /** Awaited before each image is decoded. */
+  beforeDecoding: async () => {},
+};
 
-const pick = async () => ({
+export const album = {...FRESH};
+export const resetAlbum = () => Object.assign(album, FRESH);
+
+const copyPicks = () => ({
   assets: album.picks.map(image => ({
     uri: writeTemporary('ImagePicker', image),
   })),
 });
 
+async function pick(isCamera) {
+  if (!album.fate) return copyPicks();
+  // The camera writes straight to the app's cache. A library is copied on request.
+  const shot = isCamera && copyPicks();
+  if (album.fate === 'destroyed') album.pending = () => shot || copyPicks();
+  return new Promise(() => {});
+}
+
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({granted: album.isCameraAllowed}),
-  launchCameraAsync: pick,
-  launchImageLibraryAsync: pick,
+  launchCameraAsync: () => pick(true),
+  launchImageLibraryAsync: () => pick(false),
+  async getPendingResultAsync() {
+    const {pending} = album;
+    album.pending = null;
+    return pending?.() ?? null;
+  },
 };
 
 function manipulate(uri) {
@@ -34,6 +62,7 @@ function manipulate(uri) {
       return this;
     },
     async renderAsync() {
+      await album.beforeDecoding();
       if (!width) throw new Error('Could not decode the image');
       const saveAsync = async () => ({
         uri: writeTemporary('ImageManipulator', `${width}x${height}`),

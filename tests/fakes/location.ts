@@ -1,3 +1,5 @@
+import {AppState, Platform} from 'react-native';
+
 // expo-location's native module, as its Kotlin and Swift sources behave.
 
 const FRESH = {
@@ -11,11 +13,21 @@ const FRESH = {
   startError: null,
   /** The task's options while updates run. */
   running: null,
+  /** Android's foreground service. It outlives the process, but the binding does not. */
+  showsNotification: false,
+  isBound: false,
 };
 
 export const gps = {...FRESH};
 export const resetGps = () =>
   Object.assign(gps, JSON.parse(JSON.stringify(FRESH)));
+
+export function endGpsProcess() {
+  gps.isBound = false;
+  // iOS knows only in memory that "Always" was asked for.
+  const isRefused = gps.foreground === 'granted' && gps.background === 'denied';
+  if (Platform.OS === 'ios' && isRefused) gps.background = 'undetermined';
+}
 
 const response = level => ({
   status: gps[level],
@@ -40,10 +52,17 @@ export default {
   hasStartedLocationUpdatesAsync: async () => gps.running !== null,
   async startLocationUpdatesAsync(taskName, options) {
     if (gps.startError) throw new Error(gps.startError);
+    if (Platform.OS === 'android') {
+      if (AppState.currentState !== 'active') {
+        throw new Error("Couldn't start the foreground service");
+      }
+      gps.showsNotification = gps.isBound = true;
+    }
     gps.running = {taskName, ...options};
   },
   async stopLocationUpdatesAsync() {
     if (!gps.running) throw new Error('Task not found');
     gps.running = null;
+    if (gps.isBound) gps.showsNotification = gps.isBound = false;
   },
 };

@@ -36,7 +36,8 @@ class NativeDatabase {
   constructor(private path: string) {}
 
   async initAsync() {
-    this.db = new Sqlite(this.path);
+    // expo-sqlite sets no busy timeout, and leaves the defensive mode off.
+    this.db = new Sqlite(this.path, {timeout: 0}).unsafeMode(true);
     disk.open.add(this.db);
   }
   async execAsync(sql: string) {

@@ -1,5 +1,8 @@
 import type {Boundaries} from '../boundaries/pack';
+import {owe} from '../storage/chores';
 import type {Sql} from '../storage/database';
+import {readSetting, writeSetting} from '../storage/settings';
+import {emptyAllTables} from '../storage/tables';
 import {evaluateBadges} from './badges';
 import {fillMissingVisits} from './visits';
 
@@ -10,12 +13,10 @@ export async function deleteWalk(sql: Sql, boundaries: Boundaries, id: string) {
   await evaluateBadges(sql, boundaries);
 }
 
+/** Writes a few pages, however many records there are, and reads none of them. */
 export async function deleteAllRecords(sql: Sql) {
-  await sql.exec(`
-    DELETE FROM points;
-    DELETE FROM walks;
-    DELETE FROM badges;
-    DELETE FROM sqlite_sequence;
-    DELETE FROM settings WHERE name <> 'edition';
-  `);
+  const edition = await readSetting(sql, 'edition');
+  await emptyAllTables(sql);
+  if (edition !== null) await writeSetting(sql, 'edition', edition);
+  await owe(sql, 'caches');
 }

@@ -1,6 +1,7 @@
 import type {Boundaries} from '../boundaries/pack';
 import type {Place} from '../geo';
 import type {Database, Sql} from '../storage/database';
+import {onFault} from '../storage/faults';
 import {SELECT_LAT, SELECT_LON} from '../storage/points';
 import {readSetting, writeSetting} from '../storage/settings';
 import {evaluateBadges} from './badges';
@@ -9,9 +10,15 @@ import {fillMissingVisits} from './visits';
 /**
  * Re-derives every dong from the stored coordinates if the bundled edition has
  * changed. Each walk is one transaction, so a pass that is cut short goes on
- * from where it stopped.
+ * from where it stopped. A full disk only puts it off until the next launch.
  */
-export async function adoptEdition(
+export const adoptEdition = (
+  db: Database,
+  boundaries: Boundaries,
+  onProgress?: (fraction: number) => void,
+) => rederiveAll(db, boundaries, onProgress).catch(onFault('full', () => {}));
+
+async function rederiveAll(
   db: Database,
   boundaries: Boundaries,
   onProgress?: (fraction: number) => void,
@@ -27,7 +34,11 @@ export async function adoptEdition(
     );
   });
   for (const [index, {key}] of stale.entries()) {
-    await db.write(sql => rederiveWalk(sql, boundaries, key));
+    const keepDongs = () =>
+      db.write(sql => keepKnownDongs(sql, boundaries, key));
+    await db
+      .write(sql => rederiveWalk(sql, boundaries, key))
+      .catch(onFault('damaged', keepDongs));
     onProgress?.((index + 1) / stale.length);
   }
   await db.write(async sql => {
@@ -70,13 +81,30 @@ async function rederiveWalk(sql: Sql, boundaries: Boundaries, walk: number) {
   }
   await sql.run('DELETE FROM walk_dongs WHERE walk = ?', walk);
   await sql.run(
-    `INSERT INTO walk_dongs SELECT walk, dong, min(t) FROM points
+    `INSERT INTO walk_dongs (walk, dong, first_at)
+     SELECT walk, dong, min(t) FROM points
      WHERE walk = ? AND dong IS NOT NULL GROUP BY dong`,
     walk,
   );
-  await sql.run(
-    'UPDATE walks SET edition = ? WHERE key = ?',
-    boundaries.edition,
+  await markDerived(sql, boundaries, walk);
+}
+
+/** A walk whose points cannot be read keeps those of its dongs that still exist. */
+async function keepKnownDongs(sql: Sql, boundaries: Boundaries, walk: number) {
+  const dongs = await sql.query<{dong: string}>(
+    'SELECT dong FROM walk_dongs WHERE walk = ?',
     walk,
   );
+  for (const {dong} of dongs) {
+    if (boundaries.dongByCode(dong)) continue;
+    await sql.run(
+      'DELETE FROM walk_dongs WHERE walk = ? AND dong = ?',
+      walk,
+      dong,
+    );
+  }
+  await markDerived(sql, boundaries, walk);
 }
+
+const markDerived = (sql: Sql, {edition}: Boundaries, walk: number) =>
+  sql.run('UPDATE walks SET edition = ? WHERE key = ?', edition, walk);

@@ -1,4 +1,6 @@
 import pLimit from 'p-limit';
+import {isOwed, markDone} from './chores';
+import {onFault} from './faults';
 import {migrate} from './migrations';
 
 export type SqlValue = string | number | null;
@@ -12,7 +14,11 @@ export type Sql = {
 };
 
 /** An open SQLite connection, from expo-sqlite or from a Node driver. */
-export type Connection = Sql & {close(): Promise<void>};
+export type Connection = Sql & {
+  close(): Promise<void>;
+  /** Does VACUUM's work without holding the records in memory, and reconnects. */
+  compact?(): Promise<void>;
+};
 
 /**
  * Everything waits its turn on the one connection, so transactions never
@@ -22,10 +28,22 @@ export type Database = {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** One transaction. */
   write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
-  /** Empties the write-ahead log, where deleted rows would otherwise linger. */
-  scrub(options?: {shrink: boolean}): Promise<void>;
+  /** Erases what deleted rows leave behind, in the write-ahead log and the file. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 };
+
+async function configure(connection: Connection) {
+  await connection.exec(`
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+  `);
+  // The change is a write, and the records can be read without it.
+  await connection
+    .exec('PRAGMA journal_mode = WAL')
+    .catch(onFault('full', () => {}));
+}
 
 /** Brings the schema up to date. If that fails, the file is left as it was. */
 export async function openDatabase(connection: Connection): Promise<Database> {
@@ -44,13 +62,17 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     }
   }
 
+  async function scrub() {
+    if (await isOwed(connection, 'compaction')) {
+      await (connection.compact?.() ?? connection.exec('VACUUM'));
+      await configure(connection);
+      await markDone(connection, 'compaction');
+    }
+    await connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
   try {
-    await connection.exec(`
-      PRAGMA journal_mode = WAL;
-      PRAGMA synchronous = FULL;
-      PRAGMA foreign_keys = ON;
-      PRAGMA secure_delete = ON;
-    `);
+    await configure(connection);
     await migrate(connection, transact);
   } catch (error) {
     await connection.close();
@@ -60,11 +82,7 @@ export async function openDatabase(connection: Connection): Promise<Database> {
   return {
     read: work => inTurn(work, connection),
     write: work => inTurn(() => transact(work)),
-    scrub: options =>
-      inTurn(async () => {
-        if (options?.shrink) await connection.exec('VACUUM');
-        await connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
-      }),
+    scrub: () => inTurn(scrub),
     close: () => inTurn(() => connection.close()),
   };
 }

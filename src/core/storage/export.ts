@@ -1,4 +1,5 @@
-import type {Database} from './database';
+import type {Database, SqlValue} from './database';
+import {onFault} from './faults';
 import {SELECT_LAT, SELECT_LON} from './points';
 import {SELECT_ACTIVE_SEC} from './walks';
 
@@ -8,8 +9,25 @@ import {SELECT_ACTIVE_SEC} from './walks';
 const iso = (column: string) =>
   `strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`;
 
-const NEXT_WALK = `
-  SELECT key, json_object(
+// The visits of a skipped walk go to the next walks that passed there, as they
+// would if it were deleted. So the file agrees with itself.
+const WITH_VISITS = `
+  WITH asked (last, skipped) AS (SELECT ?, ?),
+  skipped AS (SELECT value FROM json_each((SELECT skipped FROM asked))),
+  inherited AS (
+    SELECT dong, min(walk) AS walk, first_at FROM walk_dongs
+    WHERE walk NOT IN skipped
+      AND dong IN (SELECT dong FROM visits WHERE walk IN skipped)
+    GROUP BY dong
+  )`;
+
+const visitsWhere = (condition: string) => `
+  SELECT dong, walk, first_at FROM visits
+  WHERE ${condition} AND walk NOT IN skipped
+  UNION ALL SELECT dong, walk, first_at FROM inherited WHERE ${condition}`;
+
+const WALK = `${WITH_VISITS}
+  SELECT json_object(
     'id', id,
     'startedAt', ${iso('started_at')},
     'endedAt', ${iso('ended_at')},
@@ -19,7 +37,7 @@ const NEXT_WALK = `
     'memo', memo,
     'newDongCodes', (
       SELECT json_group_array(dong)
-      FROM (SELECT dong FROM visits WHERE walk = walks.key ORDER BY first_at)
+      FROM (${visitsWhere('walk = walks.key')} ORDER BY first_at)
     ),
     'createdAt', ${iso('started_at')},
     'updatedAt', ${iso('updated_at')},
@@ -40,15 +58,15 @@ const NEXT_WALK = `
       FROM (SELECT file_name FROM photos WHERE walk = walks.key ORDER BY rowid)
     )
   ) AS json
-  FROM walks WHERE key > ? ORDER BY key LIMIT 1`;
+  FROM walks WHERE key = (SELECT last FROM asked)`;
 
-const VISITS = `
+const VISITS = `${WITH_VISITS}
   SELECT json_group_array(json_object(
     'dongCode', dong, 'firstWalkId', id, 'firstAt', ${iso('first_at')}
   )) AS json
   FROM (
-    SELECT dong, id, first_at FROM visits JOIN walks ON key = walk
-    WHERE walk <= ? ORDER BY walk, first_at
+    SELECT dong, id, first_at FROM (${visitsWhere('walk <= (SELECT last FROM asked)')})
+    JOIN walks ON key = walk ORDER BY walk, first_at
   )`;
 
 export type ExportOptions = {
@@ -58,29 +76,42 @@ export type ExportOptions = {
   onProgress?: (fraction: number) => void;
 };
 
-/** Writes every record as one line of JSON, in the shape in docs/formats.md. */
+/**
+ * Writes every record as one line of JSON, in the shape in docs/formats.md.
+ * Walks that cannot be read are left out, and their start times returned.
+ */
 export async function exportRecords(db: Database, options: ExportOptions) {
   const {write, onProgress} = options;
-  const first = async <Row>(query: string, ...params: number[]) =>
-    (await db.read(sql => sql.query<Row>(query, ...params)))[0];
+  const query = <Row>(text: string, ...params: SqlValue[]) =>
+    db.read(sql => sql.query<Row>(text, ...params));
 
-  const {total} = (await first<{total: number}>(
-    'SELECT count(*) AS total FROM walks',
-  ))!;
+  const walks = await query<{key: number; startedLocal: string}>(
+    'SELECT key, started_local AS startedLocal FROM walks ORDER BY key',
+  );
+  const skipped: typeof walks = [];
+  async function readJson(text: string, key: number) {
+    const skippedKeys = JSON.stringify(skipped.map(walk => walk.key));
+    return (await query<{json: string}>(text, key, skippedKeys))[0]?.json;
+  }
+
   const exportedAt = JSON.stringify(new Date(options.exportedAt));
   const version = JSON.stringify(options.boundaryVersion);
   write(`{"exportedAt":${exportedAt},"boundaryVersion":${version},"walks":[`);
 
   let lastKey = 0;
-  for (let done = 1; done <= total; done++) {
-    const walk = await first<{key: number; json: string}>(NEXT_WALK, lastKey);
-    if (!walk) break;
-    if (done > 1) write(',');
-    write(walk.json);
-    lastKey = walk.key;
-    onProgress?.(done / total);
+  for (const [index, walk] of walks.entries()) {
+    const json = await readJson(WALK, walk.key).catch(
+      onFault('damaged', () => void skipped.push(walk)),
+    );
+    // It may also have been deleted meanwhile.
+    if (json) {
+      if (lastKey) write(',');
+      write(json);
+      lastKey = walk.key;
+    }
+    onProgress?.((index + 1) / walks.length);
   }
 
-  const visits = (await first<{json: string}>(VISITS, lastKey))!;
-  write(`],"dongVisits":${visits.json}}`);
+  write(`],"dongVisits":${await readJson(VISITS, lastKey)}}`);
+  return {skipped: skipped.map(walk => walk.startedLocal)};
 }

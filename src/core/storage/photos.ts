@@ -14,6 +14,14 @@ export function listPhotos(sql: Sql, walkId: string): Promise<Photo[]> {
   );
 }
 
+/** The files of every walk's photos. */
+export async function listPhotoFiles(sql: Sql): Promise<Set<string>> {
+  const rows = await sql.query<{name: string}>(
+    'SELECT file_name AS name FROM photos',
+  );
+  return new Set(rows.map(({name}) => name));
+}
+
 export async function addPhoto(
   sql: Sql,
   walkId: string,
@@ -24,7 +32,8 @@ export async function addPhoto(
     throw new Error(`A walk holds up to ${MAX_PHOTOS} photos.`);
   }
   await sql.run(
-    'INSERT INTO photos VALUES (?, (SELECT key FROM walks WHERE id = ?), ?, ?)',
+    `INSERT INTO photos (id, walk, file_name, created_at)
+     VALUES (?, (SELECT key FROM walks WHERE id = ?), ?, ?)`,
     photo.id,
     walkId,
     photo.fileName,

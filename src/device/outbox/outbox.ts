@@ -1,74 +1,68 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
-import {removeIfPresent} from '../files';
-import type {Outbox, Outgoing} from './types';
+import {writeWhole} from '../files';
+import {NameTakenError, type Outbox, type Outgoing} from './types';
 
 const folder = () => new Directory(Paths.cache, 'outbox');
-const clear = () => removeIfPresent(folder());
 
-/** Writes the whole file, or leaves none. */
-async function writeOut(outgoing: Outgoing): Promise<File> {
-  clear();
-  const file = new File(folder(), outgoing.name);
-  file.create({intermediates: true});
-  // Not File.write, whose append mode crashes iOS when the disk is full.
-  const handle = file.open();
-  const encoder = new TextEncoder();
-  try {
-    await outgoing
-      .fill(chunk =>
-        handle.writeBytes(
-          typeof chunk === 'string' ? encoder.encode(chunk) : chunk,
-        ),
-      )
-      .finally(() => handle.close());
-  } catch (error) {
-    clear();
-    throw error;
+/** The names of the files that are being written or handed over. */
+const inUse = new Set<string>();
+
+function clear() {
+  if (!folder().exists) return;
+  for (const entry of folder().list()) {
+    if (!inUse.has(entry.name)) entry.delete();
   }
-  return file;
 }
 
-const findIn = (directory: Directory, name: string) =>
-  directory.list().find(entry => entry.name === name);
+/** Hands over a copy in the app's cache. */
+async function withCopy(
+  outgoing: Outgoing,
+  send: (uri: string) => Promise<unknown>,
+) {
+  clear();
+  inUse.add(outgoing.name);
+  try {
+    const file = new File(folder(), outgoing.name);
+    file.create({intermediates: true});
+    await writeWhole(file, outgoing.fill);
+    await send(file.uri);
+  } finally {
+    inUse.delete(outgoing.name);
+  }
+}
 
 export const outbox: Outbox = {
   clear,
 
   async share(outgoing) {
     // The file stays, since Android's receivers read it after this returns.
-    const file = await writeOut(outgoing);
-    await shareAsync(file.uri, {mimeType: outgoing.mimeType});
-    return 'done';
+    await withCopy(outgoing, uri =>
+      shareAsync(uri, {mimeType: outgoing.mimeType}),
+    );
+    return 'offered';
   },
 
-  async saveToFolder(outgoing) {
+  async saveToFolder({name, mimeType, fill}) {
     const target = await Directory.pickDirectoryAsync().catch(
       (error: Error) => {
         if (!error.message.includes('cancelled by the user')) throw error;
       },
     );
     if (!target) return 'cancelled';
-    if (findIn(target, outgoing.name)) {
-      throw new Error(`The folder already holds ${outgoing.name}.`);
+    if (target.list().some(entry => entry.name === name)) {
+      throw new NameTakenError(`The folder already holds ${name}.`);
     }
-    const file = await writeOut(outgoing);
-    try {
-      await file.copy(target);
-    } catch (error) {
-      findIn(target, outgoing.name)?.delete();
-      throw error;
-    } finally {
-      clear();
-    }
+    // With no copy in between, a full phone can still export to a card or a drive.
+    await writeWhole(target.createFile(name, mimeType), fill);
     return 'done';
   },
 
   async saveToPhotos(outgoing) {
     const addOnly = true;
     if (!(await requestPermissionsAsync(addOnly)).granted) return 'denied';
-    await Asset.create((await writeOut(outgoing)).uri).finally(clear);
+    await withCopy(outgoing, uri => Asset.create(uri)).finally(clear);
     return 'done';
   },
 };

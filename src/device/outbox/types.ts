@@ -1,14 +1,20 @@
+import type {Fill} from '../files';
+
 /** A file that the walker has asked to take out of the app. */
 export type Outgoing = {
   name: string;
   mimeType: string;
-  fill(write: (chunk: string | Uint8Array<ArrayBuffer>) => void): Promise<void>;
+  fill: Fill;
 };
 
+/** The chosen folder holds a file of that name, which is left as it is. */
+export class NameTakenError extends Error {}
+
 export type Outbox = {
-  share(outgoing: Outgoing): Promise<'done'>;
+  /** A phone's share sheet does not tell whether the file was sent. */
+  share(outgoing: Outgoing): Promise<'done' | 'offered'>;
   saveToFolder(outgoing: Outgoing): Promise<'done' | 'cancelled'>;
   saveToPhotos(outgoing: Outgoing): Promise<'done' | 'denied'>;
-  /** Removes the app's own copy of the last file. */
+  /** Removes the app's own copies, but for one that is still on its way out. */
   clear(): void;
 };

@@ -1,5 +1,6 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import {listOriginals} from './store';
 
 const LONGEST_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.8;
@@ -24,6 +25,16 @@ export async function pickPhotos(
           selectionLimit: limit,
         });
   return (assets ?? []).map(asset => asset.uri);
+}
+
+/** What was picked while Android had closed the app behind the picker. */
+export async function findMissedPhotos(origin: PhotoOrigin): Promise<string[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result && 'assets' in result && result.assets) {
+    return result.assets.map(asset => asset.uri);
+  }
+  // Expo keeps no result if the process was killed outright, but the shot is there.
+  return origin === 'camera' ? listOriginals() : [];
 }
 
 /** Writes a downscaled temporary JPEG. Re-encoding leaves the EXIF data behind. */

@@ -3,10 +3,19 @@ import {removeIfPresent} from '../files';
 import type {PhotoStore} from './types';
 
 /** Where expo-image-picker and expo-image-manipulator put their results. */
-const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+const PICKER_FOLDER = 'ImagePicker';
+const TEMPORARY_FOLDERS = [PICKER_FOLDER, 'ImageManipulator'];
 
 const folder = () => new Directory(Paths.document, 'photos');
 const fileOf = (fileName: string) => new File(folder(), fileName);
+
+/** The originals that the picker has written, and nothing has removed yet. */
+export function listOriginals(): string[] {
+  const originals = new Directory(Paths.cache, PICKER_FOLDER);
+  // The camera's file is made empty, before the shot.
+  const entries = originals.exists ? originals.list() : [];
+  return entries.filter(({size}) => size).map(({uri}) => uri);
+}
 
 export const photoStore: PhotoStore = {
   async keep(temporaryUri, fileName) {
@@ -14,8 +23,13 @@ export const photoStore: PhotoStore = {
     await new File(temporaryUri).move(fileOf(fileName));
   },
   uriOf: async fileName => fileOf(fileName).uri,
-  remove: async fileName => removeIfPresent(fileOf(fileName)),
-  clear: async () => removeIfPresent(folder()),
+  async clear(except) {
+    if (!folder().exists) return;
+    // Not `list`, which makes a native object of each of ten years' photos.
+    for (const name of folder().info().files ?? []) {
+      if (!except.has(name)) fileOf(name).delete();
+    }
+  },
   async clearTemporary() {
     for (const name of TEMPORARY_FOLDERS) {
       removeIfPresent(new Directory(Paths.cache, name));

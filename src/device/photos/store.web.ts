@@ -1,4 +1,4 @@
-import {clear, createStore, del, get, set} from 'idb-keyval';
+import {createStore, del, get, keys, set} from 'idb-keyval';
 import type {PhotoStore} from './types';
 
 const blobs = createStore('walk-photos', 'photos');
@@ -8,6 +8,9 @@ function release(fileName: string) {
   URL.revokeObjectURL(urls.get(fileName) ?? '');
   urls.delete(fileName);
 }
+
+/** What a browser's picker returns goes with the page. */
+export const listOriginals = (): string[] => [];
 
 export const photoStore: PhotoStore = {
   async keep(temporaryUri, fileName) {
@@ -20,13 +23,12 @@ export const photoStore: PhotoStore = {
     }
     return urls.get(fileName)!;
   },
-  async remove(fileName) {
-    await del(fileName, blobs);
-    release(fileName);
-  },
-  async clear() {
-    await clear(blobs);
-    [...urls.keys()].forEach(release);
+  async clear(except) {
+    for (const fileName of await keys<string>(blobs)) {
+      if (except.has(fileName)) continue;
+      await del(fileName, blobs);
+      release(fileName);
+    }
   },
   async clearTemporary() {},
 };

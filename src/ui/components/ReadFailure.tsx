@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import {getErrorMessage} from 'react-error-boundary';
 import {defineMessages} from 'react-intl';
 import {useFormat} from '../hooks/useFormat';
 import {common} from '../lib/commonMessages';
+import {adviceOn} from '../lib/failureMessages';
 import {Button} from './Button';
 import {FullScreenMessage} from './FullScreenMessage';
+import {LinkButton} from './LinkButton';
 import {Text} from './Text';
 
 const m = defineMessages({
@@ -12,20 +15,37 @@ const m = defineMessages({
     defaultMessage: 'Your records could not be opened',
   },
   body: {
-    id: 'readFailure.body',
-    defaultMessage:
-      'Nothing has been deleted. If the phone is full, free some space, then try again.',
+    id: 'readFailure.reassurance',
+    defaultMessage: '{advice} Nothing has been deleted.',
   },
+  details: {id: 'readFailure.details', defaultMessage: 'Technical details'},
 });
 
-export function ReadFailure(props: {error: unknown; onRetry: () => void}) {
+type Props = {error: unknown; onRetry: () => void; onClose?: () => void};
+
+export function ReadFailure({error, onRetry, onClose}: Props) {
   const {t} = useFormat();
+  const [showsDetails, setShowsDetails] = useState(false);
   return (
-    <FullScreenMessage icon="error-outline" title={t(m.title)} body={t(m.body)}>
-      <Text variant="caption" selectable>
-        {getErrorMessage(props.error)}
-      </Text>
-      <Button label={t(common.retry)} onPress={props.onRetry} />
+    <FullScreenMessage
+      icon="error-outline"
+      title={t(m.title)}
+      body={t(m.body, {advice: t(adviceOn(error))})}
+    >
+      <Button label={t(common.retry)} onPress={onRetry} />
+      {onClose && (
+        <Button kind="secondary" label={t(common.close)} onPress={onClose} />
+      )}
+      {showsDetails ? (
+        <Text variant="caption" selectable>
+          {getErrorMessage(error)}
+        </Text>
+      ) : (
+        <LinkButton
+          label={t(m.details)}
+          onPress={() => setShowsDetails(true)}
+        />
+      )}
     </FullScreenMessage>
   );
 }

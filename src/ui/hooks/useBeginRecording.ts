@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {obstacleIn} from '../../device/location/types';
+import {ensureRecordable} from '../../device/records/cleanUp';
 import {useServices} from '../contexts/services';
 import type {RecordingIntent, Routes} from '../navigation/routes';
 import {
@@ -15,7 +16,8 @@ export function useBeginRecording(
   intent: RecordingIntent,
   {isExplained = false} = {},
 ) {
-  const {location, recorder} = useServices();
+  const services = useServices();
+  const {location, recorder} = services;
   const navigation = useAppNavigation();
   const openAboveTabs = useOpenAboveTabs();
 
@@ -27,18 +29,22 @@ export function useBeginRecording(
   return useMutation({
     async mutationFn() {
       let status = await location.check();
-      if (status === 'unasked' && !isExplained) {
+      const isNew =
+        status === 'unasked' ||
+        (status !== 'always' && (await location.hasMoreToAsk()));
+      if (isNew && !isExplained) {
         return navigation.navigate('LocationIntro', {intent});
       }
-      if (obstacleIn(status) && status !== 'switchedOff') {
+      if (isNew || status === 'denied' || status === 'approximate') {
         status = await location.request();
       }
       const obstacle = obstacleIn(status);
       if (obstacle) return showProblem({obstacle});
 
+      await ensureRecordable(services);
       await recorder[intent]();
       openAboveTabs('ActiveWalk');
     },
-    onError: error => showProblem({obstacle: 'failed', reason: error.message}),
+    onError: () => showProblem({obstacle: 'failed'}),
   });
 }

@@ -1,11 +1,12 @@
 import type {MessageDescriptor} from 'react-intl';
+import {adviceOn} from '../lib/failureMessages';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {useFormat} from './useFormat';
 
-/** Returns an `onError` that shows what failed, and why. */
-export function useFailureSheet(title: MessageDescriptor) {
+/** Returns an `onError` that shows what failed, and what to do about it. */
+export function useFailureSheet(title: MessageDescriptor, advise = adviceOn) {
   const navigation = useAppNavigation();
   const {t} = useFormat();
   return (error: Error) =>
-    navigation.navigate('Failure', {title: t(title), reason: error.message});
+    navigation.navigate('Failure', {title: t(title), reason: t(advise(error))});
 }

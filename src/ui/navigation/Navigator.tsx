@@ -20,6 +20,7 @@ import {LocationIntroSheet} from '../screens/sheets/LocationIntroSheet';
 import {LocationProblemSheet} from '../screens/sheets/LocationProblemSheet';
 import {RemovePhotoSheet} from '../screens/sheets/RemovePhotoSheet';
 import {ResumeWalkSheet} from '../screens/sheets/ResumeWalkSheet';
+import {UnsavedMemoSheet} from '../screens/sheets/UnsavedMemoSheet';
 import {WalkDetailScreen, WalkSummaryScreen} from '../screens/Walk';
 import {PhotoScreen} from '../screens/Walk/PhotoScreen';
 import {guardScreen} from './guardScreen';
@@ -27,6 +28,7 @@ import {Header} from './Header';
 import type {Routes} from './routes';
 import {Tabs} from './Tabs';
 import {titles} from './titles';
+import {useUnfinishedWork} from './useUnfinishedWork';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -54,6 +56,7 @@ export function Navigator() {
   const {t} = useFormat();
   const {isDemo} = useServices();
   const walkId = useLiveWalk(live => live.walk?.id);
+  const unfinishedWork = useUnfinishedWork();
   const [initialState] = useState(() => {
     const above = {
       name: isDemo ? 'ActiveWalk' : 'ResumeWalk',
@@ -64,6 +67,7 @@ export function Navigator() {
 
   return (
     <NavigationContainer
+      {...unfinishedWork}
       theme={THEME}
       initialState={initialState}
       documentTitle={{enabled: false}}
@@ -104,6 +108,7 @@ export function Navigator() {
           <Stack.Screen name="EndWalk" component={EndWalkSheet} />
           <Stack.Screen name="DeleteWalk" component={DeleteWalkSheet} />
           <Stack.Screen name="RemovePhoto" component={RemovePhotoSheet} />
+          <Stack.Screen name="UnsavedMemo" component={UnsavedMemoSheet} />
           <Stack.Screen name="DeleteAll" component={DeleteAllSheet} />
           <Stack.Screen name="Failure" component={FailureSheet} />
         </Stack.Group>

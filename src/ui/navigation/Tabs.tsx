@@ -2,17 +2,23 @@ import {
   BottomTabBar,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import {StyleSheet} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {useFormat} from '../hooks/useFormat';
-import {colors, fonts} from '../lib/theme';
+import {isSecondTap} from '../lib/doubleTap';
+import {colors, fonts, pressed} from '../lib/theme';
 import {HomeScreen} from '../screens/Home';
 import {MapTabScreen} from '../screens/Map';
 import {SettingsScreen} from '../screens/Settings';
 import {ShopScreen} from '../screens/Shop';
 import {StatsScreen} from '../screens/Stats';
-import {guardScreen} from './guardScreen';
+import {guardTab} from './guardScreen';
 import {Header} from './Header';
 import {RecordingBar} from './RecordingBar';
 import type {TabRoutes} from './routes';
@@ -35,7 +41,7 @@ export function Tabs() {
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={guardScreen}
+      screenLayout={guardTab}
       tabBar={props => (
         <>
           <RecordingBar />
@@ -45,6 +51,7 @@ export function Tabs() {
       screenOptions={({route}) => ({
         title: t(titles[route.name]),
         header: ({options}) => <Header title={options.title} />,
+        tabBarButton: props => <TabButton {...props} />,
         tabBarIcon: ({color}) => (
           <Icon name={ICONS[route.name]} color={color} />
         ),
@@ -62,6 +69,21 @@ export function Tabs() {
       <Tab.Screen name="Shop" component={ShopScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
+  );
+}
+
+type TabButtonProps = PressableProps & Pick<ViewProps, 'style'>;
+
+/** A sheet's buttons lie over the tabs. One tab may follow another at any speed. */
+function TabButton({onPress, style, ...props}: TabButtonProps) {
+  return (
+    <Pressable
+      {...props}
+      onPress={event => {
+        if (!isSecondTap(event)) onPress?.(event);
+      }}
+      style={state => [style, state.pressed && pressed]}
+    />
   );
 }
 

@@ -26,11 +26,12 @@ export type Routes = {
 
   // Sheets
   LocationIntro: {intent: RecordingIntent};
-  LocationProblem: {obstacle: LocationObstacle | 'failed'; reason?: string};
+  LocationProblem: {obstacle: LocationObstacle | 'failed'};
   ResumeWalk: {walkId: string};
   EndWalk: {walkId: string};
   DeleteWalk: {walkId: string};
   RemovePhoto: {walkId: string; photo: Photo};
+  UnsavedMemo: {reason: string};
   DeleteAll: undefined;
   Failure: {title: string; reason: string};
 };

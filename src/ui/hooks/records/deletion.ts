@@ -1,8 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {listPhotos} from '../../../core/storage/photos';
-import {mirror} from '../../../device/mirror';
-import {outbox} from '../../../device/outbox/outbox';
-import {clearTileCache} from '../../../device/tileCache';
+import {eraseAll, eraseWalk} from '../../../device/records/deletion';
 import {useServices} from '../../contexts/services';
 import {common} from '../../lib/commonMessages';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -19,26 +16,11 @@ function useDeletion(mutationFn: () => Promise<void>) {
 }
 
 export function useDeleteWalk(walkId: string) {
-  const {db, recorder, photos} = useServices();
-  return useDeletion(async () => {
-    const files = await db.read(sql => listPhotos(sql, walkId));
-    await recorder.deleteWalk(walkId);
-    for (const {fileName} of files) await photos.remove(fileName);
-    outbox.clear();
-    await db.scrub();
-  });
+  const services = useServices();
+  return useDeletion(() => eraseWalk(services, walkId));
 }
 
 export function useDeleteAll() {
-  const {db, recorder, photos, isDemo} = useServices();
-  return useDeletion(async () => {
-    await recorder.deleteAll();
-    await photos.clear();
-    await photos.clearTemporary();
-    outbox.clear();
-    await db.scrub({shrink: true});
-    if (isDemo) return;
-    mirror.clear();
-    await clearTileCache();
-  });
+  const services = useServices();
+  return useDeletion(() => eraseAll(services));
 }

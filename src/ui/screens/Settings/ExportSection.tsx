@@ -1,4 +1,6 @@
 import {defineMessages} from 'react-intl';
+import {faultIn} from '../../../core/storage/faults';
+import type {ExportWay} from '../../../device/records/export';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -7,6 +9,7 @@ import {Text} from '../../components/Text';
 import {useExport, useLastExportAt} from '../../hooks/records/export';
 import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
+import {adviceOn} from '../../lib/failureMessages';
 
 const m = defineMessages({
   title: {id: 'export.title', defaultMessage: 'Your records'},
@@ -17,18 +20,32 @@ const m = defineMessages({
   },
   share: {id: 'export.share', defaultMessage: 'Export walk records'},
   saveToFolder: {id: 'export.save', defaultMessage: 'Save export to a folder'},
-  last: {id: 'export.last', defaultMessage: 'Last export {date}'},
+  last: {id: 'export.last', defaultMessage: 'Last saved {date}'},
   progress: {id: 'export.progress', defaultMessage: 'Exporting'},
   saved: {id: 'export.saved', defaultMessage: 'The export is saved.'},
   failed: {id: 'export.failed', defaultMessage: 'The export failed'},
+  full: {
+    id: 'export.full',
+    defaultMessage:
+      'There is no room for the file. Free some space, or save the export to a folder on a memory card or a USB drive.',
+  },
+  skipped: {
+    id: 'export.skipped',
+    defaultMessage:
+      '{count, plural, one {# walk is damaged and was} other {# walks are damaged and were}} left out: {dates}',
+  },
 });
 
+const advise = (error: unknown) =>
+  faultIn(error) === 'full' ? m.full : adviceOn(error);
+
 export function ExportSection() {
-  const {t, date} = useFormat();
+  const {t, date, dateTime} = useFormat();
   const lastAt = useLastExportAt();
   const {mutation, percent} = useExport();
-  const onError = useFailureSheet(m.failed);
-  const exporting = (way: 'share' | 'saveToFolder') => ({
+  const onError = useFailureSheet(m.failed, advise);
+  const {outcome, skipped = []} = mutation.data ?? {};
+  const exporting = (way: ExportWay) => ({
     label: t(m[way]),
     disabled: mutation.isPending,
     onPress: () => mutation.mutate(way, {onError}),
@@ -45,8 +62,16 @@ export function ExportSection() {
       {mutation.isPending && (
         <ProgressBar label={t(m.progress)} percent={percent} />
       )}
-      {mutation.data === 'done' && mutation.variables === 'saveToFolder' && (
+      {outcome === 'done' && mutation.variables === 'saveToFolder' && (
         <Notice isCalm text={t(m.saved)} />
+      )}
+      {skipped.length > 0 && (
+        <Notice
+          text={t(m.skipped, {
+            count: skipped.length,
+            dates: skipped.map(dateTime).join('; '),
+          })}
+        />
       )}
     </Section>
   );

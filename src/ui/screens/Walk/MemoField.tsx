@@ -37,7 +37,7 @@ export function MemoField({memo}: {memo: MemoDraft}) {
       {memo.hasFailed && (
         <Notice
           text={t(m.failed)}
-          action={{label: t(common.retry), onPress: () => memo.save()}}
+          action={{label: t(common.retry), onPress: memo.retry}}
         />
       )}
     </Section>

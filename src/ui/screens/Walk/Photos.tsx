@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import {defineMessages} from 'react-intl';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_PHOTOS} from '../../../core/storage/photos';
 import type {PhotoOrigin} from '../../../device/photos/picker';
 import {Button} from '../../components/Button';
@@ -8,9 +8,11 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {SettingsNotice} from '../../components/SettingsNotice';
+import {Tappable} from '../../components/Tappable';
 import {useAddPhotos, usePhotos} from '../../hooks/records/photos';
 import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
+import {photoNews, usePhotoNews} from '../../hooks/usePhotoNews';
 import {colors, pressed} from '../../lib/theme';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
@@ -23,35 +25,30 @@ const m = defineMessages({
     id: 'photos.denied',
     defaultMessage: 'To take photos, allow camera access in settings.',
   },
-  failed: {
-    id: 'photos.failed',
-    defaultMessage:
-      '{count, plural, one {# photo} other {# photos}} could not be added.',
-  },
-  pickerFailed: {
-    id: 'photos.pickerFailed',
-    defaultMessage: 'Photos could not be added',
-  },
-  overLimit: {
-    id: 'photos.overLimit',
-    defaultMessage: 'A walk holds {limit} photos, so the rest were left out.',
-  },
 });
 
 export function Photos({walkId}: {walkId: string}) {
   const {t} = useFormat();
   const navigation = useAppNavigation();
   const photos = usePhotos(walkId);
-  const add = useAddPhotos(walkId);
-  const onError = useFailureSheet(m.pickerFailed);
+  const newsOf = usePhotoNews();
+  const add = useAddPhotos(walkId, {
+    onSuccess(outcome) {
+      // A walker who has left would never see the notice below.
+      if (outcome === 'denied' || navigation.isFocused()) return;
+      const missed = newsOf(outcome);
+      if (missed) navigation.navigate('Failure', missed);
+    },
+    onError: useFailureSheet(photoNews.title),
+  });
   if (!photos) return null;
 
-  const outcome = add.data === 'denied' ? undefined : add.data;
+  const news = add.data && add.data !== 'denied' && newsOf(add.data);
   const adding = (origin: PhotoOrigin) => ({
     label: t(m[origin]),
     isBusy: add.isPending && add.variables === origin,
     disabled: add.isPending,
-    onPress: () => add.mutate(origin, {onError}),
+    onPress: () => add.mutate(origin),
   });
 
   return (
@@ -59,7 +56,7 @@ export function Photos({walkId}: {walkId: string}) {
       {photos.length > 0 && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (
-            <Pressable
+            <Tappable
               key={photo.id}
               role="button"
               aria-label={t(m.photo, {number: index + 1})}
@@ -73,17 +70,12 @@ export function Photos({walkId}: {walkId: string}) {
                 cachePolicy="memory"
                 style={styles.thumbnail}
               />
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       )}
       {add.data === 'denied' && <SettingsNotice text={t(m.denied)} />}
-      {!!outcome?.failed && (
-        <Notice text={t(m.failed, {count: outcome.failed})} />
-      )}
-      {outcome?.isOverLimit && (
-        <Notice text={t(m.overLimit, {limit: MAX_PHOTOS})} />
-      )}
+      {news && <Notice text={news.reason} />}
       {photos.length < MAX_PHOTOS && (
         <ButtonRow>
           <Button

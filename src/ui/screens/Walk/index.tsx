@@ -16,7 +16,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {MemoField} from './MemoField';
 import {NewDongs} from './NewDongs';
 import {Photos} from './Photos';
-import {RouteMap} from './RouteMap';
+import {ReadableRoute} from './ReadableRoute';
 import {useMemoDraft, type MemoDraft} from './useMemoDraft';
 
 export function WalkSummaryScreen(props: ScreenProps<'WalkSummary'>) {
@@ -29,7 +29,7 @@ export function WalkSummaryScreen(props: ScreenProps<'WalkSummary'>) {
       title={t(titles.WalkSummary)}
       walkId={walkId}
       memo={memo}
-      dock={<Button label={t(common.save)} onPress={() => memo.save(goHome)} />}
+      dock={<Button label={t(common.save)} onPress={goHome} />}
     />
   );
 }
@@ -71,7 +71,8 @@ function WalkRecord({title, walkId, memo, dock}: Props) {
       />
       {walk ? (
         <Page dock={dock}>
-          <RouteMap walkId={walkId} />
+          <NewDongs walkId={walkId} />
+          <ReadableRoute walkId={walkId} />
           <Section title={dateTime(walk.startedLocal)}>
             <Figures
               items={[
@@ -80,7 +81,6 @@ function WalkRecord({title, walkId, memo, dock}: Props) {
               ]}
             />
           </Section>
-          <NewDongs walkId={walkId} />
           <MemoField memo={memo} />
           <Photos walkId={walkId} />
         </Page>

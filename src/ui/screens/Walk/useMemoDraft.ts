@@ -1,18 +1,32 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {MAX_MEMO_LENGTH, memoLength} from '../../../core/storage/walks';
 import {useSaveMemo, useWalk} from '../../hooks/records/walks';
-import {useFailureSheet} from '../../hooks/useFailureSheet';
-import {common} from '../../lib/commonMessages';
+import {useFormat} from '../../hooks/useFormat';
+import {adviceOn} from '../../lib/failureMessages';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 export type MemoDraft = ReturnType<typeof useMemoDraft>;
 
-/** The memo as typed. It is saved at each change. */
+/** The memo as typed. It is saved at each change, and its screen waits for that. */
 export function useMemoDraft(walkId: string) {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
   const stored = useWalk(walkId)?.memo ?? '';
   const [typed, setTyped] = useState<string>();
-  const {mutate, isError} = useSaveMemo(walkId);
-  const onError = useFailureSheet(common.saveFailed);
+  const {mutate, isError, isPending} = useSaveMemo(walkId);
   const text = typed ?? stored;
+
+  usePreventRemove(isError || isPending, ({data: {action}}) => {
+    const leave = () => navigation.dispatch(action);
+    // The walk was deleted, or the walker chose to give up the memo.
+    if (action.type === 'POP_TO_TOP') return leave();
+    mutate(text, {
+      onSuccess: leave,
+      onError: error =>
+        navigation.navigate('UnsavedMemo', {reason: t(adviceOn(error))}),
+    });
+  });
 
   return {
     text,
@@ -22,10 +36,7 @@ export function useMemoDraft(walkId: string) {
       setTyped(fitting);
       mutate(fitting);
     },
-    save(onSuccess?: () => void) {
-      if (typed === undefined) onSuccess?.();
-      else mutate(typed, {onSuccess, onError});
-    },
+    retry: () => mutate(text),
   };
 }
 

@@ -21,7 +21,7 @@ const m = defineMessages({
 });
 
 export function LocationProblemSheet(props: ScreenProps<'LocationProblem'>) {
-  const {obstacle, reason} = props.route.params;
+  const {obstacle} = props.route.params;
   const {t} = useFormat();
   const {openSettings} = useServices().location;
   const hasFailed = obstacle === 'failed';
@@ -30,7 +30,7 @@ export function LocationProblemSheet(props: ScreenProps<'LocationProblem'>) {
       icon="location-off"
       title={t(hasFailed ? m.failed : m.needed)}
       body={t(locationProblems[obstacle])}
-      detail={reason ?? (openSettings ? undefined : t(m.inBrowser))}
+      detail={openSettings || hasFailed ? undefined : t(m.inBrowser)}
       dismissLabel={t(common.close)}
     >
       {openSettings && (

@@ -10,7 +10,7 @@ const m = defineMessages({
   body: {
     id: 'removePhoto.body',
     defaultMessage:
-      'This app’s copy is deleted. Your photo library is not changed.',
+      'It is deleted from this app for good. A photo taken with this app’s camera has no other copy; one chosen from your library stays there.',
   },
   confirm: {id: 'removePhoto.confirm', defaultMessage: 'Remove'},
 });

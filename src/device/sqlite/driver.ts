@@ -3,9 +3,10 @@ import {
   type SQLiteExecuteAsyncResult,
   type SQLiteStatement,
 } from 'expo-sqlite';
-import type {Connection, SqlValue} from '../core/storage/database';
+import type {Connection, SqlValue} from '../../core/storage/database';
 
-export async function connectSqlite(name: string): Promise<Connection> {
+/** A connection as expo-sqlite makes it. */
+export async function connectDriver(name: string): Promise<Connection> {
   const db = await openDatabaseAsync(name, {useNewConnection: true});
   // Kept prepared, so that a write is one native call and not three.
   const statements = new Map<string, SQLiteStatement>();

@@ -1,0 +1,105 @@
+import pLimit from 'p-limit';
+import {
+  addPhoto,
+  listPhotoFiles,
+  listPhotos,
+  MAX_PHOTOS,
+} from '../../core/storage/photos';
+import {readWalk} from '../../core/storage/walks';
+import {notes} from '../notes';
+import {
+  findMissedPhotos,
+  pickPhotos,
+  shrinkPhoto,
+  type PhotoOrigin,
+} from '../photos/picker';
+import type {Services} from '../services';
+
+export type PhotosAdded = {failed: number; isOverLimit: boolean};
+
+const newDesk = () => ({inTurn: pLimit(1), isPickerOpen: false});
+const desks = new WeakMap<Services, ReturnType<typeof newDesk>>();
+
+/** A photo's file is there before its row, so copying and clearing take turns. */
+function deskOf(services: Services) {
+  if (!desks.has(services)) desks.set(services, newDesk());
+  return desks.get(services)!;
+}
+
+const roomIn = async ({db}: Services, walkId: string) =>
+  MAX_PHOTOS - (await db.read(sql => listPhotos(sql, walkId))).length;
+
+/** A photo that cannot be copied is counted, and does not stop the others. */
+export async function addPhotos(
+  services: Services,
+  walkId: string,
+  origin: PhotoOrigin,
+  onEach?: () => void,
+): Promise<PhotosAdded | 'denied'> {
+  const room = await roomIn(services, walkId);
+  const desk = deskOf(services);
+  desk.isPickerOpen = true;
+  notes.write('picking', {walkId, origin});
+  try {
+    const picked = await pickPhotos(origin, room);
+    if (picked === 'denied') return picked;
+    return await desk.inTurn(() => copyAllIn(services, walkId, picked, onEach));
+  } finally {
+    notes.remove('picking');
+    desk.isPickerOpen = false;
+    await removeStrayPhotos(services).catch(() => {});
+  }
+}
+
+/** Adds what was picked for a walk just before the app was closed, if anything was. */
+export function addMissedPhotos(services: Services) {
+  const desk = deskOf(services);
+  return desk.inTurn(async () => {
+    const picking = notes.read('picking');
+    if (!picking || desk.isPickerOpen) return null;
+    // First, so that a photo that crashes the app does so only once.
+    notes.remove('picking');
+    const {walkId, origin} = picking;
+    const picked = await findMissedPhotos(origin);
+    if (!picked.length || !(await hasWalk(services, walkId))) return null;
+    return {walkId, ...(await copyAllIn(services, walkId, picked))};
+  });
+}
+
+/** Removes the files that no row names, and the originals with their EXIF data. */
+export function removeStrayPhotos(services: Services) {
+  const {db, photos} = services;
+  const desk = deskOf(services);
+  return desk.inTurn(async () => {
+    await photos.clear(await db.read(listPhotoFiles));
+    if (!desk.isPickerOpen) await photos.clearTemporary();
+  });
+}
+
+const hasWalk = async ({db}: Services, walkId: string) =>
+  (await db.read(sql => readWalk(sql, walkId))) !== null;
+
+async function copyAllIn(
+  services: Services,
+  walkId: string,
+  uris: string[],
+  onEach?: () => void,
+): Promise<PhotosAdded> {
+  const room = await roomIn(services, walkId);
+  let failed = 0;
+  for (const uri of uris.slice(0, room)) {
+    await copyIn(services, walkId, uri).then(onEach, () => failed++);
+  }
+  // Photos for a walk that was deleted meanwhile are no loss.
+  if (!(await hasWalk(services, walkId))) failed = 0;
+  // Some pickers ignore the limit.
+  return {failed, isOverLimit: uris.length > room};
+}
+
+async function copyIn(services: Services, walkId: string, uri: string) {
+  const {db, photos, clock, newId} = services;
+  const id = newId();
+  const photo = {id, fileName: `${id}.jpg`};
+  await photos.keep(await shrinkPhoto(uri), photo.fileName);
+  await db.write(sql => addPhoto(sql, walkId, photo, clock.now()));
+}

@@ -1,0 +1,1 @@
+export {connectSqlite} from './connect';

@@ -1,0 +1,40 @@
+import {defineMessages, type MessageDescriptor} from 'react-intl';
+import {faultIn} from '../../core/storage/faults';
+import {NameTakenError} from '../../device/outbox/types';
+
+const m = defineMessages({
+  full: {
+    id: 'failure.full',
+    defaultMessage:
+      'The phone seems to be full. Free some space, then try again.',
+  },
+  damaged: {
+    id: 'failure.damaged',
+    defaultMessage: 'Part of the records on this phone is damaged.',
+  },
+  locked: {
+    id: 'failure.locked',
+    defaultMessage: 'Close the app completely, open it, and try again.',
+  },
+  newer: {
+    id: 'failure.newer',
+    defaultMessage:
+      'A newer version of the app saved these records. Update the app to open them.',
+  },
+  nameTaken: {
+    id: 'failure.nameTaken',
+    defaultMessage:
+      'That folder already holds a file of the same name, which was left as it is. Try again.',
+  },
+  unknown: {
+    id: 'failure.unknown',
+    defaultMessage:
+      'Try again. If the phone is nearly full, free some space first.',
+  },
+});
+
+/** What to tell the walker. An error's own text is for developers, and in English. */
+export function adviceOn(error: unknown): MessageDescriptor {
+  if (error instanceof NameTakenError) return m.nameTaken;
+  return m[faultIn(error) ?? 'unknown'];
+}

@@ -1,0 +1,34 @@
+import {useNavigationContainerRef} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {cleanUp} from '../../device/records/cleanUp';
+import {addMissedPhotos} from '../../device/records/photos';
+import {useServices} from '../contexts/services';
+import {useRefreshRecords} from '../hooks/records/useRecords';
+import {usePhotoNews} from '../hooks/usePhotoNews';
+import type {Routes} from './routes';
+
+/**
+ * Props for the navigation container, which finish what the last run left undone.
+ * A walker who was adding a photo comes back to that walk.
+ */
+export function useUnfinishedWork() {
+  const services = useServices();
+  const ref = useNavigationContainerRef<Routes>();
+  const refresh = useRefreshRecords();
+  const newsOf = usePhotoNews();
+
+  const {mutate} = useMutation({
+    mutationFn: () => addMissedPhotos(services),
+    onSuccess(added) {
+      if (!added) return;
+      void refresh('photos', added.walkId);
+      // The question about an open walk comes first.
+      if (!ref.canGoBack()) ref.navigate('WalkDetail', {walkId: added.walkId});
+      const news = newsOf(added);
+      if (news) ref.navigate('Failure', news);
+    },
+    // Only then, since it removes the picker's files.
+    onSettled: () => cleanUp(services),
+  });
+  return {ref, onReady: () => mutate()};
+}

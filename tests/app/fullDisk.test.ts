@@ -1,0 +1,104 @@
+import {screen} from '@testing-library/react-native';
+import fs from 'node:fs';
+import {files} from '../fakes/fileSystem';
+import {disk} from '../fakes/sqlite';
+import {storedBytesOf} from '../support/damage';
+import {nextEditionPack} from '../support/nextEdition';
+import {offset, stroll} from '../support/paths';
+import {T0} from '../support/records';
+import {scratchFolders} from '../support/scratch';
+import {cell} from '../support/standIn';
+import {
+  count,
+  deleteAll,
+  installIn,
+  installPack,
+  kill,
+  launch,
+  openTab,
+  press,
+  seed,
+} from './phone';
+import {filesHolding, filesIn} from './storage';
+
+// SMALL_DISK names an empty file system of 16 MB or so, which these tests then
+// really fill. Without it, writes fail until the app has freed something.
+
+const {SMALL_DISK} = process.env;
+const elsewhere = scratchFolders();
+const WALKS = [1, 2]
+  .map(n => stroll(offset(cell(1), 0, n), T0 - n * 9e7, 100 * n + 1))
+  .reverse();
+
+function fillDisk() {
+  if (SMALL_DISK) {
+    const filler = Buffer.alloc(fs.statfsSync(SMALL_DISK).blocks * 4096);
+    const fill = () => fs.writeFileSync(`${files.root}/other-apps`, filler);
+    expect(fill).toThrow('ENOSPC');
+    return;
+  }
+  files.bytesLeft = 0;
+  let isLogIndexInMemory = false;
+  disk.beforeStatement = sql => {
+    if (!fs.existsSync(`${files.root}/documents/reserve`)) return;
+    isLogIndexInMemory ||= sql.includes('EXCLUSIVE');
+    if (!isLogIndexInMemory) throw new Error('disk I/O error');
+    if (/^\s*(INSERT|UPDATE|DELETE|VACUUM)/m.test(sql))
+      throw new Error('database or disk is full');
+  };
+}
+
+beforeEach(async () => {
+  if (SMALL_DISK) installIn(fs.mkdtempSync(`${SMALL_DISK}/phone-`));
+  await seed(WALKS);
+  await launch();
+  await kill();
+  fillDisk();
+});
+
+afterEach(() => fs.rmSync(files.root, {recursive: true}));
+
+test('the walker gets in, and exports to another drive', async () => {
+  await launch();
+  await openTab('Settings');
+  await press('Export walk records');
+  expect(screen.getByText(/no room for the file/)).toBeOnTheScreen();
+  await press('Close');
+
+  files.pickedFolder = elsewhere();
+  await press('Save export to a folder');
+  expect(screen.getByText('The export is saved.')).toBeOnTheScreen();
+  const [name] = fs.readdirSync(files.pickedFolder);
+  const {walks} = JSON.parse(fs.readFileSync(`${files.pickedFolder}/${name}`));
+  expect(walks.map(({points}) => points.length)).toEqual([201, 101]);
+  expect(filesIn('cache')).toEqual([]);
+});
+
+test('a boundary update waits for room', async () => {
+  const pack = `${elsewhere()}/next.pack`;
+  fs.writeFileSync(pack, nextEditionPack());
+  installPack(pack);
+  await launch();
+  expect(screen.getByText('Start walk')).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'a walk',
+    () =>
+      press(/3.00 km/)
+        .then(() => press('Delete'))
+        .then(() => press('Delete walk')),
+    1,
+  ],
+  ['everything', deleteAll, 0],
+])('the walker deletes %s', async (_, remove, walksLeft) => {
+  await launch();
+  await remove();
+  expect(screen.queryByText(/could not be deleted/)).toBeNull();
+  expect(filesHolding(storedBytesOf(WALKS[0][50]))).toEqual([]);
+
+  await kill();
+  fs.rmSync(`${files.root}/other-apps`, {force: true});
+  expect(await count('walks')).toBe(walksLeft);
+});
