@@ -1,4 +1,5 @@
 import type {Sql} from '../storage/database';
+import {SELECT_UTC_OFFSET} from '../storage/walks';
 
 // `walk_dongs` lists each walk's dongs, and `visits` holds the earliest walk of
 // each dong. Nothing here reads the points.
@@ -48,9 +49,15 @@ export async function listVisitedCodes(sql: Sql): Promise<string[]> {
   return rows.map(row => row.dong);
 }
 
+/** `firstDay` is the date where it was walked, as `yyyy-MM-dd`. */
 export async function readVisit(sql: Sql, dongCode: string) {
-  const [visit] = await sql.query<{firstWalkId: string; firstAt: number}>(
-    `SELECT id AS firstWalkId, first_at AS firstAt
+  const [visit] = await sql.query<{
+    firstWalkId: string;
+    firstAt: number;
+    firstDay: string;
+  }>(
+    `SELECT id AS firstWalkId, first_at AS firstAt,
+       date((first_at + ${SELECT_UTC_OFFSET}) / 1000, 'unixepoch') AS firstDay
      FROM visits JOIN walks ON key = walk WHERE dong = ?`,
     dongCode,
   );

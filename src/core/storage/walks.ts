@@ -15,6 +15,9 @@ export type Walk = {
 
 export const SELECT_ACTIVE_SEC = 'active_ms / 1000';
 
+/** How far the wall clock was ahead of UTC where the walk began, in milliseconds. */
+export const SELECT_UTC_OFFSET = `(unixepoch(started_local) - started_at / 60000 * 60) * 1000`;
+
 const WALK_COLUMNS = `key, id, started_local AS startedLocal,
   distance_m AS distanceM, ${SELECT_ACTIVE_SEC} AS activeSec,
   (SELECT count(*) FROM visits WHERE walk = walks.key) AS newDongCount`;
