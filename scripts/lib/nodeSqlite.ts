@@ -4,6 +4,8 @@ import type {Connection, SqlValue} from '../../src/core/storage/database';
 /** The core's connection over better-sqlite3, for code that runs in Node. */
 export function connectNodeSqlite(file: string): Connection {
   const db = new Sqlite(file);
+  // As on a phone. better-sqlite3 alone turns on SQLite's defensive mode.
+  db.unsafeMode(true);
   const statements = new Map<string, Sqlite.Statement>();
 
   function prepared(sql: string) {
