@@ -51,7 +51,8 @@ export function Tabs() {
       screenOptions={({route}) => ({
         title: t(titles[route.name]),
         header: ({options}) => <Header title={options.title} />,
-        tabBarButton: props => <TabButton {...props} />,
+        // With its address, a tab in a browser would be a link that reloads the page.
+        tabBarButton: ({href: _, ...props}) => <TabButton {...props} />,
         tabBarIcon: ({color}) => (
           <Icon name={ICONS[route.name]} color={color} />
         ),
