@@ -12,13 +12,16 @@ declare global {
 
 /**
  * Runs in the page. Playwright's own geolocation takes no timestamp, so this
- * replaces the watch and lets Date.now run ahead with the fixes, across reloads.
+ * replaces the watch and lets the clocks run ahead with the fixes, across reloads.
  */
 export function installScriptedGps() {
   const realNow = Date.now;
+  const realElapsed = performance.now.bind(performance);
+  const aheadMs = () => Number(sessionStorage.getItem('aheadMs'));
   let watcher: PositionCallback | null = null;
 
-  Date.now = () => realNow() + Number(sessionStorage.getItem('aheadMs'));
+  Date.now = () => realNow() + aheadMs();
+  performance.now = () => realElapsed() + aheadMs();
   navigator.geolocation.watchPosition = callback => {
     watcher = callback;
     return 1;
@@ -41,8 +44,7 @@ export function installScriptedGps() {
   window.gps = {
     isWatching: () => watcher !== null,
     skip(ms) {
-      const aheadMs = Number(sessionStorage.getItem('aheadMs'));
-      sessionStorage.setItem('aheadMs', String(aheadMs + Math.max(0, ms)));
+      sessionStorage.setItem('aheadMs', String(aheadMs() + Math.max(0, ms)));
     },
     async feed(fixes) {
       for (const {t, lat, lon, accuracyM} of fixes) {

@@ -30,12 +30,17 @@ import {openStandIn, STAND_IN_FILE} from '../support/standIn';
 const newFolder = scratchFolders();
 const appStateListeners = new Set();
 let getServices;
+let steppedMs = 0;
 
 export const databaseFile = () => `${disk.folder}/walks.db`;
 
 beforeEach(() => {
   jest.useFakeTimers({now: T0});
   jest.clearAllMocks();
+  steppedMs = 0;
+  jest
+    .spyOn(performance, 'now')
+    .mockImplementation(() => Date.now() - steppedMs);
   installIn(newFolder());
   Object.assign(files, {pickedFolder: null, bytesLeft: Infinity});
   disk.beforeStatement = () => {};
@@ -140,6 +145,12 @@ export function gate() {
 
 /** Moves the clock, with no timers running meanwhile. */
 export const jump = ms => jest.setSystemTime(Date.now() + ms);
+
+/** Moves the wall clock alone, as when someone corrects it. No time passes. */
+export function stepClock(ms) {
+  steppedMs += ms;
+  jump(ms);
+}
 
 export async function deliver(fixes) {
   await act(() => callTask(fixes));
