@@ -74,6 +74,15 @@ test('the walker gets in, and exports to another drive', async () => {
   expect(filesIn('cache')).toEqual([]);
 });
 
+test('opening that must write, as for a new format, is given the reserve', async () => {
+  disk.beforeStatement = sql => {
+    const isHeld = fs.existsSync(`${files.root}/documents/reserve`);
+    if (isHeld && sql.includes('user_version')) throw new Error('disk is full');
+  };
+  await launch();
+  expect(screen.getByText('Start walk')).toBeOnTheScreen();
+});
+
 test('a boundary update waits for room', async () => {
   const pack = `${elsewhere()}/next.pack`;
   fs.writeFileSync(pack, nextEditionPack());

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import {useEffect, useState, type ReactNode} from 'react';
 import {defineMessages} from 'react-intl';
+import {withRoom} from '../../../device/records/cleanUp';
 import {OpenElsewhereError, type GetServices} from '../../../device/services';
 import {Button} from '../../components/Button';
 import {FullScreenMessage} from '../../components/FullScreenMessage';
@@ -57,7 +58,8 @@ export function Launch({getServices, canDraw, children}: Props) {
       percent = Math.floor(fraction * 100);
       setStage({name: 'upgrading', percent});
     }
-    const opening = getServices().then(services =>
+    // A new format is written at the first launch, on a full phone too.
+    const opening = withRoom(getServices).then(services =>
       openSession(services, showProgress),
     );
     opening.then(
