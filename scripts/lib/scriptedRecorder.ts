@@ -11,6 +11,7 @@ export async function openScriptedRecorder(
   connection: Connection,
   boundaries: Boundaries,
   now: number,
+  {isWalkerPresent = false} = {},
 ) {
   const source = createScriptedSource(now);
   const db = await openDatabase(connection);
@@ -20,6 +21,7 @@ export async function openScriptedRecorder(
     source,
     clock: source,
     newId: randomUUID,
+    isWalkerPresent: () => isWalkerPresent,
   });
 
   return {

@@ -1,10 +1,14 @@
 import fs from 'node:fs';
-import {parse, type Info} from 'csv-parse/sync';
+import {parse, type Options} from 'csv-parse/sync';
 import {parseISO} from 'date-fns/parseISO';
 import type {Fix} from '../../src/core/recording/fix';
 
 const COLUMNS = ['t', 'lat', 'lon', 'accuracyM'];
-const MAX_BYTES = 50e6;
+/** A day of fixes at one a second. */
+const MAX_BYTES = 5e6;
+const MAX_ROW_LENGTH = 10_000;
+const MAX_HEADER_LINE = 40;
+const MAX_QUOTED = 40;
 const SEPARATORS = [',', ';', '\t', '|'];
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const ZONED_TIME =
@@ -25,52 +29,81 @@ export function readFixLog(file: string): Fix[] {
 function parseFixLog(bytes: Buffer): Fix[] {
   const {delimiter, names, line} = findHeader(bytes);
   const positions = COLUMNS.map(name => names.indexOf(name.toLowerCase()));
-  const fixes = readRows(bytes, delimiter)
-    .filter(({info}) => info.lines > line)
-    .map(({record, info}) => {
-      try {
-        if (record.slice(names.length).some(Boolean)) {
-          throw new Error('it has more fields than the header');
-        }
-        return toFix(positions.map(position => record[position]));
-      } catch (cause) {
-        const {message} = cause as Error;
-        throw new Error(`line ${info.lines}: ${message}`, {cause});
+  const fixes: Fix[] = [];
+  readRows(bytes, {delimiter}, (record, at) => {
+    if (at <= line) return;
+    try {
+      if (record.slice(names.length).some(Boolean)) {
+        throw new Error('it has more fields than the header');
       }
-    });
-  if (!fixes.length)
-    throw new Error(`line ${line}: no fixes follow the header`);
-  if (fixes.every(fix => fix.accuracyM === null)) {
-    throw new Error(`line ${line}: the accuracyM column is empty`);
-  }
+      fixes.push(toFix(positions.map(position => record[position])));
+    } catch (cause) {
+      throw new Error(`line ${at}: ${(cause as Error).message}`, {cause});
+    }
+  });
+  const fault = faultInWhole(fixes);
+  if (fault) throw new Error(`line ${line}: ${fault}`);
   return fixes;
+}
+
+/** The recorder passes over a bad fix, but a log that is mostly such is misread. */
+function faultInWhole(fixes: Fix[]): string | null {
+  const holdsForMost = (test: (fix: Fix, index: number) => boolean) =>
+    fixes.filter(test).length * 2 >= fixes.length;
+
+  if (!fixes.length) return 'no fixes follow the header';
+  if (fixes.every(fix => fix.accuracyM === null)) {
+    return 'the accuracyM column is empty';
+  }
+  if (holdsForMost(({lat, lon}) => Math.abs(lat) > 90 || Math.abs(lon) > 180)) {
+    return 'the positions are not in degrees, or lat and lon are swapped';
+  }
+  if (holdsForMost(({t}, index) => t < (fixes[index - 1]?.t ?? t))) {
+    return 'the fixes are newest first, not in the order that they came';
+  }
+  return null;
 }
 
 /** The header may follow a title, and its separator is the file's. */
 function findHeader(bytes: Buffer) {
+  const headers: {delimiter: string; names: string[]; line: number}[] = [];
   for (const delimiter of SEPARATORS) {
-    for (const {record, info} of readRows(bytes, delimiter, {isProbe: true})) {
+    const probe = {
+      delimiter,
+      to_line: MAX_HEADER_LINE,
+      skip_records_with_error: true,
+    };
+    readRows(bytes, probe, (record, line) => {
       const names = record.map(name => name.toLowerCase());
       if (COLUMNS.every(name => names.includes(name.toLowerCase()))) {
-        return {delimiter, names, line: info.lines};
+        headers.push({delimiter, names, line});
       }
-    }
+    });
   }
+  if (headers[0]) return headers[0];
   throw new Error(`line 1: expected a header with ${COLUMNS.join()}`);
 }
 
-function readRows(bytes: Buffer, delimiter: string, {isProbe = false} = {}) {
-  return parse(bytes, {
+function readRows(
+  bytes: Buffer,
+  options: Options,
+  onRow: (record: string[], line: number) => void,
+) {
+  parse(bytes, {
     bom: true,
-    delimiter,
-    info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
+    skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
-    ...(isProbe && {to: 20, skip_records_with_error: true}),
-  }) as unknown as {record: string[]; info: Info}[];
+    max_record_size: MAX_ROW_LENGTH,
+    ...options,
+    on_record: (record: string[], {lines}) => void onRow(record, lines),
+  });
 }
+
+const quote = (text: string) =>
+  `"${text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text}"`;
 
 function toFix([t, lat, lon, accuracyM]: (string | undefined)[]): Fix {
   return {
@@ -87,7 +120,7 @@ function toTime(text = ''): number {
   const time = ZONED_TIME.test(upper) ? parseISO(upper).getTime() : NaN;
   if (Number.isNaN(time)) {
     throw new Error(
-      `t is "${text}", not an ISO time with a zone, such as 2026-05-10T01:23:00Z`,
+      `t is ${quote(text)}, not an ISO time with a zone, such as 2026-05-10T01:23:00Z`,
     );
   }
   return time;
@@ -95,7 +128,7 @@ function toTime(text = ''): number {
 
 function toNumber(column: string, text = ''): number {
   if (!DECIMAL.test(text)) {
-    throw new Error(`${column} is "${text}", not a number`);
+    throw new Error(`${column} is ${quote(text)}, not a number`);
   }
   return Number(text.replace(',', '.'));
 }

@@ -50,16 +50,54 @@ test.each([
   ['line 3: lat is "north"', `${HEADER}\n2026-05-13T01:00Z,north,127,8`],
   ['line 2: accuracyM is ""', `${HEADER}2026-05-13T01:00Z,37,127`],
   ['line 2: it has more fields', `${HEADER}2026-05-13T01:00Z,37,5,127,25,8`],
+  [
+    'line 1: the positions are not in degrees, or lat and lon are swapped',
+    `${HEADER}2026-05-13T01:00Z,127,37,8`,
+  ],
+  [
+    'line 1: the fixes are newest first',
+    `${HEADER}2026-05-13T01:01Z,37,127,8\n2026-05-13T01:00Z,37,127,8`,
+  ],
+  [
+    `line 2: lat is "${'x'.repeat(40)}…"`,
+    `${HEADER}2026-05-13T01:00Z,${'x'.repeat(5000)},127,8`,
+  ],
+  ['it is over the limit of 5 MB', HEADER.padEnd(5e6 + 1)],
 ])('refuses a file with "%s"', (cause, text) => {
   expect(() => read(text)).toThrow(`log.csv: ${cause}`);
 });
 
-test('a fix dated years ahead costs only itself', async () => {
+const HOUR = 3_600_000;
+const YEAR = 365 * 24 * HOUR;
+
+test.each([
+  ['the first fix is a year ahead', 0, 1, YEAR],
+  ['one fix is a year ahead', 3, 4, YEAR],
+  ['one fix is 9 minutes ahead', 3, 4, 540_000],
+  ['one fix is a year behind', 3, 4, -YEAR],
+  ['the dates step back an hour', 20, 99, -HOUR],
+  ['the dates step forward a year', 20, 99, YEAR],
+  ['the dates are an hour ahead for a while', 20, 26, HOUR],
+  ['the dates are an hour behind for a while', 20, 26, -HOUR],
+])('when %s, the walk is whole', async (_, from, to, ms) => {
   const fixes = stroll(cell(1), T0, 41);
-  fixes[3].t += 1e11;
+  for (const fix of fixes.slice(from, to)) fix.t += ms;
   const {walks} = JSON.parse(await replayFixes(fixes, openStandIn()));
   expect(walks).toMatchObject([
-    {state: 'ended', activeSec: 400, newDongCodes: [codeOf(1), codeOf(2)]},
+    {
+      startedAt: new Date(T0).toISOString(),
+      activeSec: 400,
+      distanceM: expect.closeTo(600, 0),
+      newDongCodes: [codeOf(1), codeOf(2)],
+    },
   ]);
-  expect(walks[0].distanceM).toBeCloseTo(600, 0);
+});
+
+test('a silence of an hour is time, but no distance', async () => {
+  const fixes = stroll(cell(1), T0, 41);
+  for (const fix of fixes.slice(20)) fix.t += HOUR;
+  const {walks} = JSON.parse(await replayFixes(fixes, openStandIn()));
+  expect(walks).toMatchObject([
+    {activeSec: 4000, distanceM: expect.closeTo(585, 0)},
+  ]);
 });

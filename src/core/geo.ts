@@ -9,6 +9,18 @@ export function metresBetween(a: Place, b: Place): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], {units: 'meters'});
 }
 
+const METRES_PER_DEGREE = 111_195;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Distance on a flat map: many times faster, and as good over a few kilometres. */
+export function roughMetres(a: Place, b: Place): number {
+  const turn = Math.abs(b.lon - a.lon);
+  const east =
+    (turn > 180 ? 360 - turn : turn) * Math.cos(a.lat * RADIANS_PER_DEGREE);
+  const north = b.lat - a.lat;
+  return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
+}
+
 export function boxAround(positions: Iterable<LonLat>): Box {
   const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [lon, lat] of positions) {

@@ -1,5 +1,5 @@
 import {createMMKV, type MMKV} from 'react-native-mmkv';
-import type {OpenWalk} from '../core/recording/openWalk';
+import type {WalkStatus} from '../core/recording/status';
 
 // A copy of two facts that can be read even when the database cannot.
 // SQLite is the truth: this is rewritten from it at each launch.
@@ -17,7 +17,7 @@ function put(key: string, value: string) {
 
 export const mirror = {
   setBoundaryVersion: (version: string) => put('boundaryVersion', version),
-  setWalk: (walk: OpenWalk | null) => put('walkState', walk?.state ?? 'none'),
+  setWalk: (walk: WalkStatus | null) => put('walkState', walk?.state ?? 'none'),
   isRecording: () => open().getString('walkState') === 'recording',
   clear: () => open().clearAll(),
 };

@@ -1,11 +1,11 @@
 import {randomUUID} from 'expo-crypto';
-import {AppState} from 'react-native';
 import packAsset from '../../assets/generated/dongs.pack';
 import {openBoundaries, type Boundaries} from '../core/boundaries/pack';
 import type {Clock} from '../core/clock';
 import {openRecorder, type Recorder} from '../core/recording/recorder';
 import {openDatabase, type Database} from '../core/storage/database';
 import {readAssetBytes} from './assetBytes';
+import {createClock, isInFront} from './clock';
 import {locationAccess} from './location/access';
 import {fixSource} from './location/source';
 import type {LocationAccess} from './location/types';
@@ -50,16 +50,16 @@ async function openServices(): Promise<Services> {
   const parts = {
     db,
     boundaries,
-    clock: {now: () => Date.now()},
+    clock: createClock(),
     newId: randomUUID,
   };
 
   try {
-    const recorder = await openRecorder({...parts, source: fixSource});
-    // The OS restarts the location task at launch, so this cannot wait for a screen.
-    if (AppState.currentState !== 'background') {
-      await recorder.holdIfInterrupted();
-    }
+    const recorder = await openRecorder({
+      ...parts,
+      source: fixSource,
+      isWalkerPresent: isInFront,
+    });
     mirror.setBoundaryVersion(boundaries.version);
     await recorder.watch(({walk}) => mirror.setWalk(walk), {withRoute: false});
     return {

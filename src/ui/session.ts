@@ -1,4 +1,5 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {AppState} from 'react-native';
 import {adoptEdition} from '../core/progress/edition';
 import type {Services} from '../device/services';
 import {createLiveWalkStore, type LiveWalkStore} from './contexts/liveWalk';
@@ -21,28 +22,44 @@ export async function openSession(
   onUpgradeProgress?: (fraction: number) => void,
 ): Promise<Session> {
   const {db, boundaries, recorder, clock} = services;
-  await recorder.holdIfInterrupted();
   await adoptEdition(db, boundaries, onUpgradeProgress);
 
   const queryClient = createQueryClient();
-  const {store, apply} = createLiveWalkStore(clock);
+  const {store, note, show} = createLiveWalkStore(clock);
+  let areRecordsStale = false;
+
+  function catchUp() {
+    show();
+    if (areRecordsStale)
+      void queryClient.invalidateQueries({queryKey: [RECORDS]});
+    areRecordsStale = false;
+  }
+
+  // With the screen off, a fix is stored and nothing else is done.
   const unwatch = await recorder.watch(
     update => {
-      apply(update);
-      if (update.changedRecords) {
-        void queryClient.invalidateQueries({queryKey: [RECORDS]});
-      }
+      note(update);
+      areRecordsStale ||= update.changedRecords;
+      if (AppState.currentState !== 'background') catchUp();
     },
     {withRoute: true},
   );
-  const heartbeat = setInterval(() => void recorder.heartbeat(), HEARTBEAT_MS);
+
+  const beat = () => void recorder.heartbeat();
+  const timer = setInterval(beat, HEARTBEAT_MS);
+  const appState = AppState.addEventListener('change', state => {
+    if (state !== 'background') beat();
+  });
+  await recorder.heartbeat();
+  catchUp();
 
   return {
     services,
     queryClient,
     liveWalk: store,
     close() {
-      clearInterval(heartbeat);
+      clearInterval(timer);
+      appState.remove();
       unwatch();
       queryClient.clear();
     },

@@ -6,7 +6,7 @@ import {captureRef} from 'react-native-view-shot';
 import {gps} from '../fakes/location';
 import {fixAt, offset, stroll, tour} from '../support/paths';
 import {T0} from '../support/records';
-import {cell, cells, codeOf} from '../support/standIn';
+import {cell, cells, codeOf, nameOf} from '../support/standIn';
 import {
   count,
   endWalk,
@@ -48,12 +48,12 @@ test('3. First-visit toast', async () => {
   await startWalk();
   await walk(stroll(cell(1), T0, 35));
 
-  expect(screen.getByText('First time in 가상2동')).toBeOnTheScreen();
+  expect(screen.getByText(`First time in ${nameOf(2)}`)).toBeOnTheScreen();
   expect(await stored('SELECT dong FROM visits WHERE walk = 2')).toEqual([
     {dong: codeOf(2)},
   ]);
   await pass(2900);
-  expect(screen.getByText('First time in 가상2동')).toBeOnTheScreen();
+  expect(screen.getByText(`First time in ${nameOf(2)}`)).toBeOnTheScreen();
   await pass(200);
   expect(screen.queryByText(/First time/)).toBeNull();
 });
@@ -62,8 +62,8 @@ test('4. Fast movement', async () => {
   await startWalk();
   await walk(stroll(cell(1), T0, 6, {stepM: 1000, stepMs: 60_000}));
 
-  expect(await count('points WHERE NOT accepted')).toBe(5);
-  expect(await count('visits')).toBe(1);
+  expect(await count('points WHERE NOT accepted')).toBe(6);
+  expect(await count('visits')).toBe(0);
   expect(screen.getByText('0.00 km')).toBeOnTheScreen();
   expect(screen.getByText('Moving too fast: not counting')).toBeOnTheScreen();
 });

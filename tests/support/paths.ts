@@ -33,13 +33,20 @@ export function stroll(
   );
 }
 
-/** One fix at each place, timed slowly enough for all to be accepted. */
+/** A steady 5 m/s from place to place, with a fix at each and at least every 100 s. */
 export function tour(places: Place[], startAt: number): Fix[] {
-  let t = startAt;
-  return places.map((place, index) => {
-    const metres = metresBetween(places[index - 1] ?? place, place);
-    t += 1000 + Math.round((metres / 5) * 1000);
-    return fixAt(place, t);
+  let t = startAt + 1000;
+  return places.flatMap((to, index) => {
+    const from = places[index - 1];
+    if (!from) return fixAt(to, t);
+    const metres = metresBetween(from, to);
+    const hops = Math.ceil(metres / 500);
+    return Array.from({length: hops}, (_, hop) => {
+      const share = (hop + 1) / hops;
+      t += Math.round((metres / hops / 5) * 1000);
+      const lon = from.lon + (to.lon - from.lon) * share;
+      return fixAt({lon, lat: from.lat + (to.lat - from.lat) * share}, t);
+    });
   });
 }
 

@@ -10,8 +10,11 @@ export async function openRecords({
   connection = connectNodeSqlite(file),
   boundaries = openStandIn(),
   now = T0,
+  isWalkerPresent = false,
 } = {}) {
-  const records = await openScriptedRecorder(connection, boundaries, now);
+  const records = await openScriptedRecorder(connection, boundaries, now, {
+    isWalkerPresent,
+  });
   const {db, source, recorder, feed, exportJson} = records;
   return {
     ...records,

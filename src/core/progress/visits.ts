@@ -4,34 +4,62 @@ import {SELECT_UTC_OFFSET} from '../storage/walks';
 // `walk_dongs` lists each walk's dongs, and `visits` holds the earliest walk of
 // each dong. Nothing here reads the points.
 
-export type DongEntry = {dongCode: string; t: number};
+/** When the open walk entered a dong. Until that is sure, no screen shows it. */
+export type Entry = {t: number; isSure: boolean};
 
-/** Notes that a walk entered these dongs, and returns those that no walk had. */
-export async function enterDongs(sql: Sql, walk: number, entries: DongEntry[]) {
-  const firstVisits: string[] = [];
-  for (const {dongCode, t} of entries) {
-    await sql.run(
-      'INSERT OR IGNORE INTO walk_dongs VALUES (?, ?, ?)',
-      walk,
-      dongCode,
-      t,
+type Revision = {
+  walk: number;
+  dong: string;
+  /** Null if the walk's provisional points no longer enter the dong. */
+  entry: Entry | null;
+  /** An entry up to this time stands, whatever the later points say. */
+  settledUntil: number;
+};
+
+/** Resolves to whether a visit that the screens show may have come or gone. */
+export async function reviseEntry(sql: Sql, revision: Revision) {
+  const {walk, dong, entry, settledUntil} = revision;
+  const provisional = 'walk = ? AND dong = ? AND first_at > ?';
+  const args = [walk, dong, settledUntil];
+  await sql.run(`DELETE FROM walk_dongs WHERE ${provisional}`, ...args);
+  if (!entry) {
+    const gone = await sql.query(
+      `DELETE FROM visits WHERE ${provisional} RETURNING dong`,
+      ...args,
     );
-    const inserted = await sql.query(
-      'INSERT OR IGNORE INTO visits VALUES (?, ?, ?, 0) RETURNING dong',
-      dongCode,
-      walk,
-      t,
-    );
-    if (inserted.length) firstVisits.push(dongCode);
+    if (gone.length) await fillMissingVisits(sql);
+    return gone.length > 0;
   }
-  return firstVisits;
+
+  await sql.run(
+    'INSERT OR IGNORE INTO walk_dongs (walk, dong, first_at) VALUES (?, ?, ?)',
+    walk,
+    dong,
+    entry.t,
+  );
+  const [visit] = await sql.query<{isSure: 0 | 1}>(
+    `INSERT INTO visits (dong, walk, first_at, announced, is_sure)
+     SELECT dong, walk, first_at, 0, ? FROM walk_dongs WHERE walk = ? AND dong = ?
+     ON CONFLICT DO UPDATE
+       SET first_at = excluded.first_at, is_sure = max(is_sure, excluded.is_sure)
+       WHERE walk = excluded.walk
+     RETURNING is_sure AS isSure`,
+    Number(entry.isSure),
+    walk,
+    dong,
+  );
+  return visit?.isSure === 1;
 }
+
+/** When recording stops, no more evidence can come, and the verdicts stand. */
+export const confirmVisits = (sql: Sql, walk: number) =>
+  sql.run('UPDATE visits SET is_sure = 1 WHERE walk = ? AND NOT is_sure', walk);
 
 /** Gives each dong that has no visit to the earliest walk that passed there. */
 export async function fillMissingVisits(sql: Sql) {
   // With min(), SQLite takes first_at from the row that holds the minimum.
   await sql.run(
-    `INSERT INTO visits
+    `INSERT INTO visits (dong, walk, first_at, announced)
      SELECT dong, min(walk), first_at, 1 FROM walk_dongs
      WHERE dong NOT IN (SELECT dong FROM visits) GROUP BY dong`,
   );
@@ -39,13 +67,15 @@ export async function fillMissingVisits(sql: Sql) {
 
 export async function countVisits(sql: Sql): Promise<number> {
   const [row] = await sql.query<{n: number}>(
-    'SELECT count(*) AS n FROM visits',
+    'SELECT count(*) AS n FROM visits WHERE is_sure',
   );
   return row!.n;
 }
 
 export async function listVisitedCodes(sql: Sql): Promise<string[]> {
-  const rows = await sql.query<{dong: string}>('SELECT dong FROM visits');
+  const rows = await sql.query<{dong: string}>(
+    'SELECT dong FROM visits WHERE is_sure',
+  );
   return rows.map(row => row.dong);
 }
 
@@ -58,7 +88,7 @@ export async function readVisit(sql: Sql, dongCode: string) {
   }>(
     `SELECT id AS firstWalkId, first_at AS firstAt,
        date((first_at + ${SELECT_UTC_OFFSET}) / 1000, 'unixepoch') AS firstDay
-     FROM visits JOIN walks ON key = walk WHERE dong = ?`,
+     FROM visits JOIN walks ON key = walk WHERE dong = ? AND is_sure`,
     dongCode,
   );
   return visit ?? null;
@@ -68,7 +98,8 @@ export async function readVisit(sql: Sql, dongCode: string) {
 export function listNewDongs(sql: Sql, walkId: string) {
   return sql.query<{code: string; announced: 0 | 1}>(
     `SELECT dong AS code, announced FROM visits
-     WHERE walk = (SELECT key FROM walks WHERE id = ?) ORDER BY first_at`,
+     WHERE walk = (SELECT key FROM walks WHERE id = ?) AND is_sure
+     ORDER BY first_at`,
     walkId,
   );
 }

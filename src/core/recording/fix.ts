@@ -1,7 +1,17 @@
+import * as v from 'valibot';
 import type {Place} from '../geo';
 
 /** A position as the phone reports it. `t` is the fix's own time. */
 export type Fix = Place & {t: number; accuracyM: number | null};
+
+/** A fix that is fit to be stored, dated on the walk's own timeline. */
+export const GoodFix = v.object({
+  t: v.number(),
+  lon: v.number(),
+  lat: v.number(),
+  accuracyM: v.number(),
+});
+export type GoodFix = v.InferOutput<typeof GoodFix>;
 
 export type FixSource = {
   /** Starts location updates, or restarts them. Rejects if they cannot start. */

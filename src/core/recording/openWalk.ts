@@ -1,97 +1,127 @@
-import {lightFormat} from 'date-fns/lightFormat';
-import type {Sql} from '../storage/database';
-import {initialRules, type RuleState} from './rules';
+import type {GoodFix} from './fix';
+import {admit, openIntake, type Intake} from './intake';
+import type {Mark} from './rules/marks';
+import type {DongAt} from './rules/steps';
+import {addFix, lastMark, openTrack, ruleOn, type Ruling} from './rules/track';
+import type {Timeline} from './timeline';
 
-/** The one walk that has not ended, as the database holds it. */
+// The open walk and its transitions, all pure.
+
+/** `held` is paused because the app died, not because the walker asked. */
+export type WalkState = 'recording' | 'paused' | 'held' | 'ended';
+
 export type OpenWalk = {
   key: number;
   id: string;
-  state: 'recording' | 'paused';
-  /** Walking time up to `aliveAt`. */
+  state: WalkState;
+  startedAt: number;
+  /** Walking time up to `timeline.now`. */
   activeMs: number;
-  /** The last sign of life: a batch of fixes, a heartbeat or a button. */
-  aliveAt: number;
   /** When fixes last came, or began to be awaited. */
   heardAt: number;
   longestSilenceMs: number;
-  /** It is paused because the app died, not because the walker asked. */
-  interrupted: boolean;
-  rules: RuleState;
+  timeline: Timeline;
+  intake: Intake;
+  ruling: Ruling;
 };
 
-export async function insertWalk(
-  sql: Sql,
-  {id, now, edition}: {id: string; now: number; edition: string},
-): Promise<OpenWalk> {
-  const [row] = await sql.query<{key: number}>(
-    `INSERT INTO walks (id, state, started_at, started_local, updated_at, edition)
-     VALUES (?, 'recording', ?, ?, ?, ?) RETURNING key`,
-    id,
-    now,
-    lightFormat(now, "yyyy-MM-dd'T'HH:mm"),
-    now,
-    edition,
-  );
-  const walk: OpenWalk = {
-    key: row!.key,
-    id,
-    state: 'recording',
-    activeMs: 0,
-    aliveAt: now,
-    heardAt: now,
-    longestSilenceMs: 0,
-    interrupted: false,
-    rules: initialRules(now),
+/** One transition, with all that is needed to store it. */
+export type Change = {
+  before: OpenWalk;
+  walk: OpenWalk;
+  fixes: GoodFix[];
+  /** What has become of `before`'s provisional points, and those accepted since. */
+  marks: Mark[];
+};
+
+const changeTo = (before: OpenWalk, changes: Partial<OpenWalk>): Change => ({
+  before,
+  walk: {...before, ...changes},
+  fixes: [],
+  marks: before.ruling.marks,
+});
+
+export const newWalk = (
+  {key, id}: Pick<OpenWalk, 'key' | 'id'>,
+  timeline: Timeline,
+): OpenWalk => ({
+  key,
+  id,
+  state: 'recording',
+  startedAt: timeline.now,
+  activeMs: 0,
+  heardAt: timeline.now,
+  longestSilenceMs: 0,
+  timeline,
+  intake: openIntake(timeline.now),
+  ruling: ruleOn(openTrack(timeline.now, null)),
+});
+
+const activeUntil = (walk: OpenWalk, {now}: Timeline) =>
+  walk.activeMs + (walk.state === 'recording' ? now - walk.timeline.now : 0);
+
+/** Counts the time since the last sign of life, and may then stop recording. */
+export const liveUntil = (
+  walk: OpenWalk,
+  timeline: Timeline,
+  state = walk.state,
+) => changeTo(walk, {state, timeline, activeMs: activeUntil(walk, timeline)});
+
+/** Records a batch of plausible fixes. */
+export function receive(
+  walk: OpenWalk,
+  timeline: Timeline,
+  batch: GoodFix[],
+  dongAt: DongAt,
+): Change {
+  const {intake, fixes} = admit(walk.intake, batch, timeline.now);
+  const change = judgeFixes(walk, fixes, dongAt);
+  const silenceMs = timeline.now - walk.heardAt;
+  return {
+    ...change,
+    walk: {
+      ...change.walk,
+      timeline,
+      intake,
+      activeMs: activeUntil(walk, timeline),
+      heardAt: timeline.now,
+      longestSilenceMs: Math.max(walk.longestSilenceMs, silenceMs),
+    },
   };
-  await saveCheckpoint(sql, walk);
-  return walk;
 }
 
-export async function readOpenWalk(sql: Sql): Promise<OpenWalk | null> {
-  const [row] = await sql.query<{checkpoint: string}>(
-    `SELECT checkpoint FROM walks WHERE state <> 'ended'`,
-  );
-  return row ? (JSON.parse(row.checkpoint) as OpenWalk) : null;
+export function judgeFixes(
+  walk: OpenWalk,
+  fixes: GoodFix[],
+  dongAt: DongAt,
+): Change {
+  let {ruling} = walk;
+  const settled: Mark[] = [];
+  for (const fix of fixes) {
+    const {marks} = ruling;
+    ruling = addFix(ruling, fix, dongAt);
+    for (const mark of marks) {
+      if (mark.t <= ruling.track.settledUntil) settled.push(mark);
+    }
+  }
+  const marks = [...settled, ...ruling.marks];
+  return {...changeTo(walk, {ruling}), fixes, marks};
 }
 
-export async function saveCheckpoint(sql: Sql, walk: OpenWalk) {
-  await sql.run(
-    `UPDATE walks SET distance_m = ?, active_ms = ?, checkpoint = ?,
-       updated_at = max(updated_at, ?) WHERE key = ?`,
-    walk.rules.distanceM,
-    walk.activeMs,
-    JSON.stringify(walk),
-    walk.aliveAt,
-    walk.key,
-  );
-}
+/** Opens a new segment. Fixes dated before now are taken as cached. */
+export const resume = (walk: OpenWalk, timeline: Timeline) =>
+  changeTo(walk, {
+    state: 'recording',
+    timeline,
+    heardAt: timeline.now,
+    longestSilenceMs: Math.max(
+      walk.longestSilenceMs,
+      walk.state === 'held' ? timeline.now - walk.heardAt : 0,
+    ),
+    intake: openIntake(Math.max(timeline.now, walk.intake.newestAt + 1)),
+    ruling: ruleOn(openTrack(timeline.now, lastMark(walk.ruling))),
+  });
 
-// Times are clamped below, because the phone's clock can step back.
-
-export async function markPaused(sql: Sql, key: number, at: number) {
-  await sql.run(`UPDATE walks SET state = 'paused' WHERE key = ?`, key);
-  await sql.run('INSERT INTO pauses VALUES (?, ?, NULL)', key, at);
-}
-
-export async function markResumed(sql: Sql, key: number, at: number) {
-  await sql.run(`UPDATE walks SET state = 'recording' WHERE key = ?`, key);
-  await closePause(sql, key, at);
-}
-
-export async function markEnded(sql: Sql, key: number, at: number) {
-  await closePause(sql, key, at);
-  await sql.run(
-    `UPDATE walks SET state = 'ended', ended_at = max(started_at, ?),
-       checkpoint = NULL WHERE key = ?`,
-    at,
-    key,
-  );
-}
-
-async function closePause(sql: Sql, key: number, at: number) {
-  await sql.run(
-    'UPDATE pauses SET to_at = max(from_at, ?) WHERE walk = ? AND to_at IS NULL',
-    at,
-    key,
-  );
-}
+/** Goes on after a death. To the rules it is a silence like any other. */
+export const revive = (walk: OpenWalk, timeline: Timeline) =>
+  changeTo(walk, {state: 'recording', timeline});

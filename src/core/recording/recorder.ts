@@ -1,24 +1,27 @@
 import pLimit from 'p-limit';
 import type {Boundaries} from '../boundaries/pack';
-import type {Clock} from '../clock';
+import type {Clock, ClockReading} from '../clock';
+import type {Place} from '../geo';
 import {deleteAllRecords, deleteWalk} from '../progress/deletion';
 import type {Database, Sql} from '../storage/database';
-import {readRoute, type RoutePoint} from '../storage/points';
-import {Draft, type Batch} from './draft';
+import {createBacklog} from './backlog';
+import {applyEvent, type WalkEvent} from './events';
 import type {Fix, FixSource} from './fix';
-import {insertWalk, readOpenWalk, type OpenWalk} from './openWalk';
-import {MAX_GAP_MS} from './rules';
+import {plausibleFixes} from './intake';
+import {newlySettled, readSettledRoute, type RouteUpdate} from './liveRoute';
+import type {Change} from './openWalk';
+import {restoreWalk} from './restore';
+import {statusOf, type WalkStatus} from './status';
+import {insertWalk, storeChanges} from './store';
+import {timelineAt} from './timeline';
 
 export type RecorderUpdate = {
-  walk: OpenWalk | null;
-  /** Points accepted since the last update, in order. */
-  route: RoutePoint[];
-  /** The newest usable fix since the last update. */
-  fix: {accuracyM: number} | null;
+  walk: WalkStatus | null;
+  route: RouteUpdate;
   /** Visits or walks changed, so whatever was read from them is out of date. */
   changedRecords: boolean;
-  /** Fixes are waiting in memory because a write failed. */
-  hasUnsavedFixes: boolean;
+  /** Part of the walk, perhaps its end, waits in memory because a write failed. */
+  isUnsaved: boolean;
 };
 
 type Parts = {
@@ -27,79 +30,82 @@ type Parts = {
   clock: Clock;
   source: FixSource;
   newId: () => string;
+  /** Whether the app is in front, so that a question would be seen. */
+  isWalkerPresent: () => boolean;
 };
 
 export type Recorder = Awaited<ReturnType<typeof openRecorder>>;
 
 /**
- * Picks up the open walk, if there is one. Open one recorder a process.
+ * Picks up the open walk, if there is one. Each process opens one recorder.
  *
- * Its commands run one at a time, and each is one transaction. The state in
- * memory changes only after the commit, so it never runs ahead of the disk.
+ * Its commands run one at a time. Each is judged once, in memory, and then stored
+ * in one transaction. If that fails, it waits and is stored with the next.
  */
 export async function openRecorder(parts: Parts) {
   const {db, boundaries, clock, source} = parts;
+  const {edition} = boundaries;
+  const dongAt = ({lon, lat}: Place) =>
+    boundaries.dongAt(lon, lat)?.code ?? null;
   const listeners = new Set<(update: RecorderUpdate) => void>();
-  let walk = await db.read(readOpenWalk);
-  let unsaved: Batch[] = [];
-  /** An earlier process left the walk recording, and nothing has come since. */
-  let isInherited = walk?.state === 'recording';
+  const backlog = createBacklog(changes =>
+    db.write(sql => storeChanges(sql, boundaries, changes)),
+  );
+
+  const restored = await db.read(sql => restoreWalk(sql, edition, dongAt));
+  if (restored?.repair) backlog.add([restored.repair]);
+  let walk = restored?.walk ?? null;
+  let lastReading: ClockReading | null = null;
 
   const queue = pLimit(1);
-  /** `now` is the time of the call, however long the command waits its turn. */
+  /** The clock is read at the call, however long the command waits its turn. */
   const command =
     <Args extends unknown[], Result>(
-      run: (now: number, ...args: Args) => Promise<Result>,
+      run: (reading: ClockReading, ...args: Args) => Promise<Result>,
     ) =>
     (...args: Args) => {
-      const now = clock.now();
-      return queue(() => run(now, ...args));
+      const reading = clock.read();
+      return queue(() => run(reading, ...args));
     };
 
-  const describe = (update?: Partial<RecorderUpdate>): RecorderUpdate => ({
-    walk,
-    route: [],
-    fix: null,
-    changedRecords: false,
-    hasUnsavedFixes: unsaved.length > 0,
-    ...update,
+  const describe = (
+    settled: RouteUpdate['settled'],
+    changedRecords: boolean,
+  ) => ({
+    walk: statusOf(walk),
+    route: {settled, provisional: walk?.ruling.marks ?? []},
+    changedRecords,
+    isUnsaved: backlog.changes.length > 0,
   });
 
-  function publish(update?: Partial<RecorderUpdate>) {
-    const described = describe(update);
-    for (const listener of listeners) listener(described);
-  }
-
-  const diedBefore = (time: number) =>
-    isInherited && time - walk!.aliveAt > MAX_GAP_MS;
-
-  /** Saves the waiting fixes together with a change. */
-  async function commit(now: number, change?: (draft: Draft) => void) {
-    if (!walk) throw new Error('No walk is in progress.');
-    const draft = new Draft(walk, boundaries);
-    const backAt = unsaved[0] ? batchStart(unsaved[0]) : now;
-    if (diedBefore(backAt)) {
-      draft.pause({interrupted: true});
-      if (unsaved.length) draft.resume(backAt, {keepsEarlierFixes: true});
-    }
-    for (const batch of unsaved) draft.receive(batch);
-    change?.(draft);
-
-    const saved = await db.write(sql => draft.save(sql));
-    walk = saved.walk;
-    unsaved = [];
-    isInherited = false;
-    publish({
-      route: saved.points.filter(point => point.accepted),
-      fix: saved.points.at(-1) ?? null,
-      changedRecords: saved.firstVisits.length > 0 || !walk,
-    });
+  /** Stores what waits, and tells the listeners. Resolves to any failure. */
+  async function save(changes: Change[], hasChangedRecords = false) {
+    backlog.add(changes);
+    const {changedRecords, error} = await backlog.flush();
+    const settled = changes.flatMap(newlySettled);
+    const update = describe(settled, changedRecords || hasChangedRecords);
+    for (const listener of listeners) listener(update);
+    return error;
   }
 
   // Fixes that come anyway find no recording walk, and stop the source again.
   const stopSource = () => source.stop().catch(() => {});
 
-  async function withSource(begin: () => Promise<void>) {
+  async function handle(reading: ClockReading, event: WalkEvent) {
+    const wasRecording = walk?.state === 'recording';
+    const isWalkerPresent = parts.isWalkerPresent();
+    const moment = {reading, before: lastReading, isWalkerPresent};
+    const changes = walk ? applyEvent(walk, event, moment, dongAt) : [];
+    if (changes.length) {
+      walk = changes.at(-1)!.walk;
+      lastReading = reading;
+    }
+    const mayBeRunning = wasRecording || event.kind !== 'heartbeat';
+    if (walk?.state !== 'recording' && mayBeRunning) await stopSource();
+    return save(changes);
+  }
+
+  async function withSource(begin: () => Promise<unknown>) {
     try {
       await source.subscribe(record);
       await begin();
@@ -109,88 +115,74 @@ export async function openRecorder(parts: Parts) {
     }
   }
 
-  async function forget(remove: (sql: Sql) => Promise<void>) {
-    const remaining = await db.write(async sql => {
-      await remove(sql);
-      return readOpenWalk(sql);
-    });
-    if (!remaining) {
+  async function forget(
+    isOpenWalk: boolean,
+    remove: (sql: Sql) => Promise<void>,
+  ) {
+    await db.write(remove);
+    if (isOpenWalk) {
       walk = null;
-      unsaved = [];
-      isInherited = false;
+      backlog.clear();
       await stopSource();
     }
-    publish({changedRecords: true});
+    await save([], true);
   }
 
   /** Resolves once the fixes are on disk, or are kept for another try. */
-  const record = command(async (now, fixes: Fix[]) => {
-    if (walk?.state !== 'recording') return stopSource();
-    if (!fixes.length) return;
-    unsaved.push({fixes, receivedAt: now});
-    await commit(now).catch(() => publish());
+  const record = command(async (reading, batch: Fix[]) => {
+    try {
+      const fixes = plausibleFixes(batch);
+      if (fixes.length) await handle(reading, {kind: 'fixes', fixes});
+      else if (walk?.state !== 'recording') await stopSource();
+    } catch (error) {
+      // A failed write never comes here. Another try would only fail the same way.
+      console.error('A batch of fixes could not be judged.', error);
+    }
   });
 
   return {
     record,
 
     /** Does nothing if a walk is open already. */
-    start: command(async now => {
-      if (walk) return;
+    start: command(async reading => {
+      if (statusOf(walk)) return;
+      const failure = await save([]);
+      if (failure) throw failure as Error;
       await withSource(async () => {
-        const first = {id: parts.newId(), now, edition: boundaries.edition};
+        const timeline = timelineAt(reading.wall, reading.wall);
+        const first = {id: parts.newId(), timeline, edition};
         walk = await db.write(sql => insertWalk(sql, first));
-        publish();
+        lastReading = reading;
+        await save([]);
       });
     }),
 
-    pause: command(async now => {
-      await commit(now, draft => {
-        draft.liveUntil(now);
-        draft.pause({interrupted: false});
-      });
-      await stopSource();
-    }),
-
-    /** Also restarts the updates of a walk that is recording, and then cuts nothing. */
-    resume: command(now =>
-      withSource(async () => {
-        if (walk?.state === 'recording' && !isInherited) return;
-        await commit(now, draft => draft.resume(now));
-      }),
+    /** Location stops at once, even if the pause has to be stored later. */
+    pause: command(
+      async reading => void (await handle(reading, {kind: 'pause'})),
     ),
 
-    end: command(async (now, at: 'now' | 'lastSignOfLife' = 'now') => {
-      await commit(now, draft => {
-        if (at === 'now') draft.liveUntil(now);
-        draft.end();
-      });
-      await stopSource();
-    }),
+    /** Also restarts the updates of a walk that is recording, and then cuts nothing. */
+    resume: command(reading =>
+      withSource(() => handle(reading, {kind: 'resume'})),
+    ),
 
-    /**
-     * For when someone opens the app. A walk that has been dead for long waits
-     * for their answer, so that fixes from wherever they are now do not join it.
-     */
-    holdIfInterrupted: command(async now => {
-      if (unsaved.length || !diedBefore(now)) return;
-      await commit(now);
-      await stopSource();
-    }),
+    /** As with Pause. A walk that is not recording ends where it stopped. */
+    end: command(async reading =>
+      (await handle(reading, {kind: 'end'})) ? 'unsaved' : 'saved',
+    ),
 
-    /** A sign of life while no fixes come. It also retries unsaved ones. */
-    heartbeat: command(async now => {
-      if (walk?.state !== 'recording') return;
-      if (isInherited && !unsaved.length) return;
-      await commit(now, draft => draft.liveUntil(now)).catch(() => {});
-    }),
+    /** A sign of life while no fixes come. It also retries what is unsaved. */
+    heartbeat: command(
+      async reading => void (await handle(reading, {kind: 'heartbeat'})),
+    ),
 
     /** Deletes any walk; for the open one, that is discarding it. */
     deleteWalk: command((_, id: string) =>
-      forget(sql => deleteWalk(sql, boundaries, id)),
+      forget(id === walk?.id, sql => deleteWalk(sql, boundaries, id)),
     ),
 
-    deleteAll: command(() => forget(deleteAllRecords)),
+    deleteAll: command(() => forget(true, deleteAllRecords)),
 
     /** The first update holds the whole route so far, unless that is not wanted. */
     watch: command(
@@ -199,22 +191,14 @@ export async function openRecorder(parts: Parts) {
         listener: (update: RecorderUpdate) => void,
         {withRoute}: {withRoute: boolean},
       ) => {
-        const id = withRoute ? walk?.id : undefined;
-        const route = id ? await db.read(sql => readRoute(sql, id)) : [];
-        listener(describe({route}));
+        const open = withRoute && statusOf(walk) && walk;
+        const settled = open
+          ? await db.read(sql => readSettledRoute(sql, open, backlog.changes))
+          : [];
+        listener(describe(settled, false));
         listeners.add(listener);
         return () => void listeners.delete(listener);
       },
     ),
   };
-}
-
-/** A batch that the phone held back shows life for as long as it spans. */
-function batchStart({fixes, receivedAt}: Batch): number {
-  const times = fixes.map(fix => fix.t).sort((a, b) => b - a);
-  let spanMs = 0;
-  for (let i = 1; times[i - 1]! - times[i]! <= MAX_GAP_MS; i++) {
-    spanMs = times[0]! - times[i]!;
-  }
-  return receivedAt - Math.round(spanMs);
 }

@@ -73,6 +73,12 @@ const MIGRATIONS = [
 
   CREATE TABLE settings (name TEXT PRIMARY KEY, value NOT NULL) WITHOUT ROWID;
   `,
+  `
+  ALTER TABLE walks ADD COLUMN is_held INTEGER NOT NULL DEFAULT 0;
+  UPDATE walks SET is_held = 1 WHERE state = 'paused'
+    AND iif(json_valid(checkpoint), checkpoint ->> 'interrupted', 0);
+  ALTER TABLE visits ADD COLUMN is_sure INTEGER NOT NULL DEFAULT 1;
+  `,
 ];
 
 export async function migrate(

@@ -1,3 +1,4 @@
+import {lightFormat} from 'date-fns/lightFormat';
 import type {Sql} from './database';
 
 export const MAX_MEMO_LENGTH = 1000;
@@ -12,6 +13,9 @@ export type Walk = {
   activeSec: number;
   newDongCount: number;
 };
+
+export const wallClockAt = (at: number) =>
+  lightFormat(at, "yyyy-MM-dd'T'HH:mm");
 
 export const SELECT_ACTIVE_SEC = 'active_ms / 1000';
 

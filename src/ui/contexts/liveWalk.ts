@@ -2,52 +2,56 @@ import {createContext, use} from 'react';
 import {createStore, useStore} from 'zustand';
 import type {Clock} from '../../core/clock';
 import type {LonLat} from '../../core/geo';
-import type {OpenWalk} from '../../core/recording/openWalk';
 import type {RecorderUpdate} from '../../core/recording/recorder';
-import {EMPTY_ROUTE, extendRoute, routeEnd, type Route} from '../lib/route';
-import type {Reception} from '../lib/signal';
+import type {WalkStatus} from '../../core/recording/status';
+import {EMPTY_ROUTE, extendRoute, extendTail, type Route} from '../lib/route';
 
 type LiveWalk = {
-  walk: OpenWalk | null;
+  walk: WalkStatus | null;
+  /** The steady clock at that status, from which timers run on. */
+  statusAt: number;
   route: Route;
-  /** The last believable position, which during a ride is off the route. */
+  /** The walker's dot. It stays the same object until they move. */
   position: LonLat | null;
-  reception: Reception;
-  hasUnsavedFixes: boolean;
+  isUnsaved: boolean;
 };
 
 const NO_WALK: LiveWalk = {
   walk: null,
+  statusAt: 0,
   route: EMPTY_ROUTE,
   position: null,
-  reception: {accuracyM: null, at: 0},
-  hasUnsavedFixes: false,
+  isUnsaved: false,
 };
 
+/** `note` takes every update, cheaply. `show` hands the newest to the screens. */
 export function createLiveWalkStore(clock: Clock) {
   const store = createStore(() => NO_WALK);
+  let settled = EMPTY_ROUTE;
+  let newest: (RecorderUpdate & {statusAt: number}) | undefined;
 
-  function apply({walk, route: points, fix, hasUnsavedFixes}: RecorderUpdate) {
-    if (!walk) return store.setState(NO_WALK);
-    const before = store.getState();
-    const route = extendRoute(before.route, points);
-    const {anchor} = walk.rules;
-    const hasMoved = anchor && anchor.t !== before.walk?.rules.anchor?.t;
-    const isNews = fix !== null || walk.state !== before.walk?.state;
+  function note(update: RecorderUpdate) {
+    settled = update.walk
+      ? extendRoute(settled, update.route.settled)
+      : EMPTY_ROUTE;
+    newest = {...update, statusAt: clock.read().steady};
+  }
+
+  function show() {
+    if (!newest) return;
+    const {walk, route, isUnsaved, statusAt} = newest;
+    const {position} = store.getState();
+    const hasMoved = position?.join() !== walk?.position?.join();
     store.setState({
       walk,
-      route,
-      hasUnsavedFixes,
-      position: hasMoved
-        ? [anchor.lon, anchor.lat]
-        : (before.position ?? routeEnd(route) ?? null),
-      reception: isNews
-        ? {accuracyM: fix?.accuracyM ?? null, at: clock.now()}
-        : before.reception,
+      statusAt,
+      isUnsaved,
+      route: walk ? extendTail(settled, route.provisional) : EMPTY_ROUTE,
+      position: hasMoved ? (walk?.position ?? null) : position,
     });
   }
 
-  return {store, apply};
+  return {store, note, show};
 }
 
 export type LiveWalkStore = ReturnType<typeof createLiveWalkStore>['store'];

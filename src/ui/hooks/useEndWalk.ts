@@ -1,16 +1,23 @@
 import {useMutation} from '@tanstack/react-query';
 import {useServices} from '../contexts/services';
 import {common} from '../lib/commonMessages';
-import {useOpenAboveTabs} from '../navigation/useAppNavigation';
+import {
+  useAppNavigation,
+  useOpenAboveTabs,
+} from '../navigation/useAppNavigation';
 import {useFailureSheet} from './useFailureSheet';
 
-/** Saves the open walk and shows its summary. */
-export function useEndWalk(walkId: string, at: 'now' | 'lastSignOfLife') {
+/** Ends the open walk and shows its summary. Home reports one that is not saved yet. */
+export function useEndWalk(walkId: string) {
   const {recorder} = useServices();
+  const navigation = useAppNavigation();
   const openAboveTabs = useOpenAboveTabs();
   return useMutation({
-    mutationFn: () => recorder.end(at),
-    onSuccess: () => openAboveTabs('WalkSummary', {walkId}),
+    mutationFn: () => recorder.end(),
+    onSuccess: outcome =>
+      outcome === 'saved'
+        ? openAboveTabs('WalkSummary', {walkId})
+        : navigation.popTo('Tabs', {screen: 'Home'}),
     onError: useFailureSheet(common.saveFailed),
   });
 }

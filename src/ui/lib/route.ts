@@ -23,7 +23,8 @@ export const routeEnd = (route: Route) => route.tail.at(-1)?.at(-1);
 export const unwrap = (lon: number, nearLon: number) =>
   lon + 360 * Math.round((nearLon - lon) / 360);
 
-export function extendRoute(route: Route, points: RoutePoint[]): Route {
+/** Adds points that may yet be taken back. The settled part stays the same object. */
+export function extendTail(route: Route, points: RoutePoint[]): Route {
   if (!points.length) return route;
 
   const tail = route.tail.map(line => [...line]);
@@ -35,9 +36,14 @@ export function extendRoute(route: Route, points: RoutePoint[]): Route {
     last = [unwrap(point.lon, last?.[0] ?? point.lon), point.lat];
     tail[tail.length - 1]!.push(last);
   }
+  return {settled: route.settled, tail, segment};
+}
 
+export function extendRoute(route: Route, points: RoutePoint[]): Route {
+  const extended = extendTail(route, points);
+  const {settled, tail, segment} = extended;
   const tailPoints = tail.reduce((sum, line) => sum + line.length, 0);
   return tailPoints > MAX_TAIL_POINTS
-    ? {settled: [...route.settled, ...tail], tail: [[last!]], segment}
-    : {settled: route.settled, tail, segment};
+    ? {settled: [...settled, ...tail], tail: [[routeEnd(extended)!]], segment}
+    : extended;
 }

@@ -1,4 +1,5 @@
 import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {onFault} from '../../../core/storage/faults';
 import {readRoute} from '../../../core/storage/points';
 import {listWalks, readWalk, saveMemo} from '../../../core/storage/walks';
 import {useServices} from '../../contexts/services';
@@ -30,7 +31,10 @@ export const useRoute = (id: string) =>
 export const useLatestRoute = () =>
   useRecords(['latestRoute'], async sql => {
     const [walk] = await listWalks(sql, {limit: 1});
-    return extendRoute(EMPTY_ROUTE, walk ? await readRoute(sql, walk.id) : []);
+    const points = walk
+      ? await readRoute(sql, walk.id).catch(onFault('damaged', () => []))
+      : [];
+    return extendRoute(EMPTY_ROUTE, points);
   });
 
 export function useSaveMemo(id: string) {

@@ -15,9 +15,10 @@ export function CurrentDong() {
   const {t} = useFormat();
   const {boundaries} = useServices();
   const position = useLiveWalk(live => live.position);
+  const code = useLiveWalk(live => live.walk?.dongCode);
   if (!position) return <Text variant="title">{t(m.finding)}</Text>;
 
-  const dong = boundaries.dongAt(...position);
+  const dong = code && boundaries.dongByCode(code);
   if (dong) return <DongName dong={dong} />;
   const elsewhere = boundaries.isNearKorea(...position) ? m.noDong : m.abroad;
   return <Text variant="title">{t(elsewhere)}</Text>;

@@ -6,7 +6,7 @@ import {common} from '../../lib/commonMessages';
 
 export function LiveFigures() {
   const {t, km, duration} = useFormat();
-  const distanceM = useLiveWalk(live => live.walk?.rules.distanceM ?? 0);
+  const distanceM = useLiveWalk(live => live.walk?.distanceM ?? 0);
   const seconds = useActiveSeconds();
   return (
     <Figures

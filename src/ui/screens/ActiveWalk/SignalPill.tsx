@@ -12,14 +12,15 @@ const m = defineMessages({
   searching: {id: 'signal.searching', defaultMessage: 'Searching for GPS…'},
   silent: {id: 'signal.silent', defaultMessage: 'No GPS signal'},
   weak: {id: 'signal.weak', defaultMessage: 'Weak signal ±{metres, number} m'},
-  good: {id: 'signal.good', defaultMessage: 'GPS ±{metres, number} m'},
-  tooFast: {
+  onFoot: {id: 'signal.good', defaultMessage: 'GPS ±{metres, number} m'},
+  frozen: {id: 'signal.frozen', defaultMessage: 'Position is not changing'},
+  riding: {
     id: 'signal.tooFast',
     defaultMessage: 'Moving too fast: not counting',
   },
-  afterRide: {
-    id: 'signal.afterRide',
-    defaultMessage: 'Keep walking: it will count soon',
+  inDoubt: {
+    id: 'signal.inDoubt',
+    defaultMessage: 'Not counting until you walk on',
   },
 });
 
@@ -28,15 +29,16 @@ const DOT_COLORS = {
   searching: colors.outline,
   silent: colors.danger,
   weak: colors.fresh,
-  tooFast: colors.fresh,
-  afterRide: colors.fresh,
-  good: colors.good,
+  frozen: colors.fresh,
+  riding: colors.fresh,
+  inDoubt: colors.fresh,
+  onFoot: colors.good,
 };
 
 export function SignalPill() {
   const {t} = useFormat();
   const signal = useSignal();
-  const metres = useLiveWalk(live => Math.ceil(live.reception.accuracyM ?? 0));
+  const metres = useLiveWalk(live => Math.ceil(live.walk?.accuracyM ?? 0));
   return (
     <View style={styles.pill}>
       <Dot color={DOT_COLORS[signal]} />

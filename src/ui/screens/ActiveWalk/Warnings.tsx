@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {isLimited, obstacleIn} from '../../../device/location/types';
 import {Notice} from '../../components/Notice';
 import {SettingsNotice} from '../../components/SettingsNotice';
+import {UnsavedNotice} from '../../components/UnsavedNotice';
 import {useLiveWalk} from '../../contexts/liveWalk';
 import {useFormat} from '../../hooks/useFormat';
 import {useLocationStatus} from '../../hooks/useLocationStatus';
@@ -22,11 +23,6 @@ const m = defineMessages({
     defaultMessage:
       'No location is coming in. Your walk is kept, and goes on when the signal returns.',
   },
-  unsaved: {
-    id: 'warning.unsaved',
-    defaultMessage:
-      'The latest part of this walk is not saved yet. Free some space on the phone; the app keeps trying.',
-  },
   battery: {
     id: 'warning.battery',
     defaultMessage:
@@ -39,14 +35,13 @@ export function Warnings() {
   const status = useLocationStatus();
   const obstacle = status && obstacleIn(status);
   const isSilent = useSignal() === 'silent';
-  const hasUnsavedFixes = useLiveWalk(live => live.hasUnsavedFixes);
   const wasLongSilent = useLiveWalk(
     live => (live.walk?.longestSilenceMs ?? 0) > LONG_SILENCE_MS,
   );
 
   return (
     <>
-      {hasUnsavedFixes && <Notice text={t(m.unsaved)} />}
+      <UnsavedNotice />
       {obstacle ? (
         <SettingsNotice text={t(locationProblems[obstacle])} status={status} />
       ) : (

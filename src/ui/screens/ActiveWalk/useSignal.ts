@@ -1,9 +1,16 @@
+import type {Motion} from '../../../core/recording/status';
 import {useLiveWalk} from '../../contexts/liveWalk';
 import {useClock} from '../../hooks/useClock';
-import {signalOf} from '../../lib/signal';
 
-export function useSignal() {
+const SILENT_AFTER_MS = 45_000;
+
+/** What the recorder is making of the GPS right now. */
+export function useSignal(): Motion | 'paused' | 'silent' {
   const walk = useLiveWalk(live => live.walk);
-  const reception = useLiveWalk(live => live.reception);
-  return useClock(now => (walk ? signalOf(walk, reception, now) : 'paused'));
+  const statusAt = useLiveWalk(live => live.statusAt);
+  return useClock((_, steady) => {
+    if (walk?.state !== 'recording') return 'paused';
+    const silenceMs = walk.silenceMs + steady - statusAt;
+    return silenceMs > SILENT_AFTER_MS ? 'silent' : walk.motion;
+  });
 }

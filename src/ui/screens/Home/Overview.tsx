@@ -5,6 +5,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Section} from '../../components/Section';
 import {StandInNotice} from '../../components/StandInNotice';
 import {Text} from '../../components/Text';
+import {UnsavedNotice} from '../../components/UnsavedNotice';
 import {useServices} from '../../contexts/services';
 import {useStats} from '../../hooks/records/progress';
 import {useVisitCount} from '../../hooks/records/visits';
@@ -30,6 +31,7 @@ export function Overview() {
   return (
     <View style={styles.overview}>
       <StandInNotice />
+      <UnsavedNotice />
       <View style={styles.tally}>
         <Text variant="strong" role="heading">
           {t(common.dongsWalked)}

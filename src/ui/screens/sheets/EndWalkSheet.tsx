@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {defineMessages} from 'react-intl';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
@@ -25,17 +26,17 @@ const m = defineMessages({
 export function EndWalkSheet({route}: ScreenProps<'EndWalk'>) {
   const {walkId} = route.params;
   const {t} = useFormat();
-  const isShort = useLiveWalk(
-    ({walk}) => walk !== null && walk.rules.acceptedCount < 2,
-  );
-  const end = useEndWalk(walkId, 'now');
+  const isEmpty = useLiveWalk(live => !!live.walk?.isEmpty && !live.isUnsaved);
+  // Fixes go on coming, and must not move the buttons under a finger.
+  const [offersDiscard] = useState(isEmpty);
+  const end = useEndWalk(walkId);
   const discard = useDeleteWalk(walkId);
 
   return (
     <Sheet
       icon="flag"
       title={t(m.title)}
-      body={t(isShort ? m.shortBody : m.body)}
+      body={t(isEmpty && offersDiscard ? m.shortBody : m.body)}
       isBusy={end.isPending || discard.isPending}
     >
       <Button
@@ -44,12 +45,12 @@ export function EndWalkSheet({route}: ScreenProps<'EndWalk'>) {
         disabled={discard.isPending}
         onPress={end.mutate}
       />
-      {isShort && (
+      {offersDiscard && (
         <Button
           kind="dangerOutline"
           label={t(m.discard)}
           isBusy={discard.isPending}
-          disabled={end.isPending}
+          disabled={end.isPending || !isEmpty}
           onPress={discard.mutate}
         />
       )}

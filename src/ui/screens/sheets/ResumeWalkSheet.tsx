@@ -23,15 +23,15 @@ export function ResumeWalkSheet({route}: ScreenProps<'ResumeWalk'>) {
   const walk = useLiveWalk(live => live.walk);
   const openAboveTabs = useOpenAboveTabs();
   const resume = useBeginRecording('resume');
-  const end = useEndWalk(route.params.walkId, 'lastSignOfLife');
+  const end = useEndWalk(route.params.walkId);
   if (!walk) return null;
 
-  const wasPausedByWalker = walk.state === 'paused' && !walk.interrupted;
+  const wasPausedByWalker = walk.state === 'paused';
   return (
     <Sheet
       icon="directions-walk"
       title={t(m.title)}
-      body={t(m.body, {distance: km(walk.rules.distanceM)})}
+      body={t(m.body, {distance: km(walk.distanceM)})}
       dismissLabel={null}
     >
       <Button

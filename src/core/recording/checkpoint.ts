@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import {Intake} from './intake';
+import type {OpenWalk} from './openWalk';
+import {Track} from './rules/track';
+import {Timeline} from './timeline';
+
+/** Raise this when the rules or their state change. Older ones are then rebuilt. */
+const VERSION = 2;
+
+/** What the recorder knows of the open walk beyond its rows. */
+const Checkpoint = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    version: v.literal(VERSION),
+    /** The boundaries from which its dongs came. */
+    edition: v.string(),
+    heardAt: v.number(),
+    longestSilenceMs: v.number(),
+    timeline: Timeline,
+    intake: Intake,
+    track: Track,
+  }),
+);
+type Checkpoint = v.InferOutput<typeof Checkpoint>;
+
+export function writeCheckpoint(walk: OpenWalk, edition: string): string {
+  return JSON.stringify({
+    version: VERSION,
+    edition,
+    heardAt: walk.heardAt,
+    longestSilenceMs: walk.longestSilenceMs,
+    timeline: walk.timeline,
+    intake: walk.intake,
+    track: walk.ruling.track,
+  } satisfies Checkpoint);
+}
+
+/** Null if it does not fit. */
+export function readCheckpoint(text: unknown, edition: string) {
+  const {success, output} = v.safeParse(Checkpoint, text);
+  return success && output.edition === edition ? output : null;
+}

@@ -1,0 +1,111 @@
+import type {Sql} from '../storage/database';
+import {onFault} from '../storage/faults';
+import {readPoints, type TrackPoint} from '../storage/points';
+import {readCheckpoint} from './checkpoint';
+import {openIntake} from './intake';
+import {
+  judgeFixes,
+  newWalk,
+  type Change,
+  type OpenWalk,
+  type WalkState,
+} from './openWalk';
+import type {DongAt} from './rules/steps';
+import {lastMark, openTrack, ruleOn} from './rules/track';
+import {timelineAt} from './timeline';
+
+/** The stored fixes before the last accepted one by which later ones are judged. */
+const LEAD_IN_MS = 5 * 60_000;
+
+type Row = {
+  key: number;
+  id: string;
+  state: WalkState;
+  startedAt: number;
+  activeMs: number;
+  distanceM: number;
+  aliveAt: number;
+  resumedAt: number;
+  checkpoint: unknown;
+};
+
+/**
+ * Picks up the walk that has not ended. If its checkpoint does not fit, the walk
+ * is rebuilt from its rows, and comes with the change that stores the result.
+ */
+export async function restoreWalk(
+  sql: Sql,
+  edition: string,
+  dongAt: DongAt,
+): Promise<{walk: OpenWalk; repair?: Change} | null> {
+  const [row] = await sql.query<Row>(
+    `SELECT key, id, iif(is_held, 'held', state) AS state, started_at AS startedAt,
+       active_ms AS activeMs, distance_m AS distanceM, checkpoint,
+       coalesce(
+         (SELECT from_at FROM pauses WHERE walk = key AND to_at IS NULL), updated_at
+       ) AS aliveAt,
+       coalesce((SELECT max(to_at) FROM pauses WHERE walk = key), started_at) AS resumedAt
+     FROM walks WHERE state <> 'ended'`,
+  );
+  if (!row) return null;
+
+  const {key, id, state, startedAt, activeMs} = row;
+  const base = {key, id, state, startedAt, activeMs};
+  const checkpoint = readCheckpoint(row.checkpoint, edition);
+  const walk = checkpoint && fromCheckpoint(base, checkpoint, row);
+  if (walk) return {walk};
+
+  const points = await readPoints(sql, key).catch(onFault('damaged', () => []));
+  const repair = rebuild(base, row, points, dongAt);
+  return {walk: repair.walk, repair};
+}
+
+type Base = Pick<OpenWalk, 'key' | 'id' | 'state' | 'startedAt' | 'activeMs'>;
+
+function fromCheckpoint(
+  base: Base,
+  checkpoint: NonNullable<ReturnType<typeof readCheckpoint>>,
+  {distanceM}: Row,
+): OpenWalk | null {
+  const {heardAt, longestSilenceMs, timeline, intake, track} = checkpoint;
+  const ruling = ruleOn(track);
+  return (lastMark(ruling)?.distanceM ?? 0) === distanceM
+    ? {...base, heardAt, longestSilenceMs, timeline, intake, ruling}
+    : null;
+}
+
+/** The accepted points stand. Those after them, perhaps held, are judged again. */
+function rebuild(base: Base, row: Row, points: TrackPoint[], dongAt: DongAt) {
+  const accepted = points.filter(point => point.accepted);
+  const last = accepted.at(-1);
+  const lastSettled = {
+    ...(last ?? {
+      t: row.startedAt - 1,
+      lon: 0,
+      lat: 0,
+      accuracyM: 0,
+      dongCode: null,
+      segment: -1,
+    }),
+    distanceM: row.distanceM,
+    count: accepted.length,
+    isSure: true,
+  };
+  const newestAt = points.at(-1)?.t ?? -Infinity;
+  const now = Math.max(row.aliveAt, newestAt);
+  const walk: OpenWalk = {
+    ...newWalk(base, timelineAt(now, now)),
+    ...base,
+    intake: openIntake(Math.max(row.resumedAt, newestAt + 1)),
+    ruling: ruleOn({
+      ...openTrack(row.resumedAt, last || row.distanceM ? lastSettled : null),
+      openedAt: row.resumedAt,
+    }),
+  };
+
+  const since = Math.max(row.resumedAt, (last?.t ?? 0) - LEAD_IN_MS);
+  const fixes = points
+    .filter(({t}) => t >= since)
+    .map(({t, lon, lat, accuracyM}) => ({t, lon, lat, accuracyM}));
+  return {...judgeFixes(walk, fixes, dongAt), fixes: []};
+}

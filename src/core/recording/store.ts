@@ -1,0 +1,142 @@
+import type {Boundaries} from '../boundaries/pack';
+import {finishWalk} from '../progress/finish';
+import {confirmVisits, reviseEntry, type Entry} from '../progress/visits';
+import type {Sql} from '../storage/database';
+import {savePoints, type TrackPoint} from '../storage/points';
+import {wallClockAt} from '../storage/walks';
+import {writeCheckpoint} from './checkpoint';
+import type {GoodFix} from './fix';
+import {newWalk, type Change, type OpenWalk} from './openWalk';
+import type {Mark} from './rules/marks';
+import {lastMark} from './rules/track';
+import type {Timeline} from './timeline';
+
+// Writes the open walk's transitions. Call these inside a transaction.
+
+export async function insertWalk(
+  sql: Sql,
+  {id, timeline, edition}: {id: string; timeline: Timeline; edition: string},
+): Promise<OpenWalk> {
+  const [row] = await sql.query<{key: number}>(
+    `INSERT INTO walks (id, state, started_at, started_local, updated_at, edition)
+     VALUES (?, 'recording', ?, ?, ?, ?) RETURNING key`,
+    id,
+    timeline.now,
+    wallClockAt(timeline.now),
+    timeline.now,
+    edition,
+  );
+  const walk = newWalk({key: row!.key, id}, timeline);
+  await storeTotals(sql, walk, edition);
+  return walk;
+}
+
+/** Resolves to whether anything that the screens read has changed. */
+export async function storeChanges(
+  sql: Sql,
+  boundaries: Boundaries,
+  changes: Change[],
+): Promise<boolean> {
+  let changedRecords = false;
+  for (const change of changes) {
+    await savePoints(sql, change.walk.key, revisedPoints(change));
+    if (await storeEntries(sql, change)) changedRecords = true;
+    if (await storeState(sql, change)) changedRecords = true;
+  }
+  const {walk} = changes.at(-1)!;
+  await storeTotals(sql, walk, boundaries.edition);
+  if (walk.state === 'ended') await finishWalk(sql, boundaries, walk.key);
+  return changedRecords;
+}
+
+/** The new fixes, and every older one whose verdict has changed. */
+function revisedPoints({before, fixes, marks}: Change): TrackPoint[] {
+  const earlier = before.ruling.marks;
+  let same = 0;
+  while (isSamePoint(earlier[same], marks[same])) same++;
+
+  const points = new Map<number, TrackPoint>();
+  const reject = (fix: GoodFix) =>
+    points.set(fix.t, {...fix, accepted: false, segment: 0, dongCode: null});
+  fixes.forEach(reject);
+  earlier.slice(same).forEach(reject);
+  for (const mark of marks.slice(same)) {
+    points.set(mark.t, {...mark, accepted: true});
+  }
+  return [...points.values()];
+}
+
+const isSamePoint = (a?: Mark, b?: Mark) =>
+  !!a && a.t === b?.t && a.segment === b.segment;
+
+async function storeEntries(sql: Sql, {before, walk, marks}: Change) {
+  const {settledUntil} = before.ruling.track;
+  const earlier = entriesOf(before.ruling.marks, settledUntil);
+  const later = entriesOf(marks, walk.ruling.track.settledUntil);
+
+  let changedRecords = false;
+  for (const dong of new Set([...earlier.keys(), ...later.keys()])) {
+    const was = earlier.get(dong);
+    const is = later.get(dong);
+    if (was?.t === is?.t && was?.isSure === is?.isSure) continue;
+    const revision = {walk: walk.key, dong, entry: is ?? null, settledUntil};
+    if (await reviseEntry(sql, revision)) changedRecords = true;
+  }
+  return changedRecords;
+}
+
+function entriesOf(marks: Mark[], settledUntil: number) {
+  const entries = new Map<string, Entry>();
+  for (const {dongCode, t, isSure} of marks) {
+    if (dongCode === null) continue;
+    const entry = entries.get(dongCode) ?? {t, isSure: false};
+    entry.isSure ||= isSure || t <= settledUntil;
+    entries.set(dongCode, entry);
+  }
+  return entries;
+}
+
+async function storeState(sql: Sql, {before, walk}: Change) {
+  const {key, state, startedAt} = walk;
+  const {now} = walk.timeline;
+  if (startedAt !== before.startedAt) {
+    await sql.run(
+      'UPDATE walks SET started_at = ?, started_local = ? WHERE key = ?',
+      startedAt,
+      wallClockAt(startedAt),
+      key,
+    );
+  }
+  if (state === before.state) return false;
+
+  await sql.run(
+    'UPDATE walks SET state = ?, is_held = ?, ended_at = ? WHERE key = ?',
+    state === 'held' ? 'paused' : state,
+    Number(state === 'held'),
+    state === 'ended' ? now : null,
+    key,
+  );
+  await sql.run(
+    'UPDATE pauses SET to_at = ? WHERE walk = ? AND to_at IS NULL',
+    now,
+    key,
+  );
+  await sql.run('DELETE FROM pauses WHERE walk = ? AND to_at <= from_at', key);
+  if (state === 'paused' || state === 'held') {
+    await sql.run('INSERT INTO pauses (walk, from_at) VALUES (?, ?)', key, now);
+  }
+  if (state !== 'recording') await confirmVisits(sql, key);
+  return true;
+}
+
+async function storeTotals(sql: Sql, walk: OpenWalk, edition: string) {
+  await sql.run(
+    `UPDATE walks SET distance_m = ?, active_ms = ?, checkpoint = ?,
+       updated_at = max(updated_at, ?) WHERE key = ?`,
+    lastMark(walk.ruling)?.distanceM ?? 0,
+    walk.activeMs,
+    walk.state === 'ended' ? null : writeCheckpoint(walk, edition),
+    walk.timeline.now,
+    walk.key,
+  );
+}

@@ -1,0 +1,18 @@
+import {AppState} from 'react-native';
+import type {Clock} from '../core/clock';
+
+export const isInFront = () => AppState.currentState === 'active';
+
+/** `performance.now` stands still while a phone sleeps, which it cannot do in front. */
+export function createClock(): Clock {
+  let wakeId = 0;
+  AppState.addEventListener('change', () => wakeId++);
+  return {
+    now: () => Date.now(),
+    read: () => ({
+      wall: Date.now(),
+      steady: performance.now(),
+      wakeId: isInFront() ? wakeId : null,
+    }),
+  };
+}

@@ -1,0 +1,12 @@
+-- Rows of format 1, to follow 1.sql in place of its open walk: 90 m into a walk. Never edit it.
+DELETE FROM walks WHERE key = 2;
+INSERT INTO walks VALUES (2, '855e441e-048b-4fbd-aa3e-924244c3739f', 'recording', 1778806800000, '2026-05-15T01:00', null, 1778806860000, 90.00402309864181, 60000, 'stand-in', '{"key":2,"id":"855e441e-048b-4fbd-aa3e-924244c3739f","state":"recording","activeMs":60000,"aliveAt":1778806860000,"heardAt":1778806860000,"longestSilenceMs":10000,"interrupted":false,"rules":{"notBefore":null,"newestAccurateT":1778806860000,"anchor":{"t":1778806860000,"lon":126.7760172,"lat":37.275},"tooFastInARow":0,"lastAccepted":{"t":1778806860000,"lon":126.7760172,"lat":37.275,"accuracyM":5,"accepted":true,"segment":0,"dongCode":"9000000010"},"segment":0,"probation":null,"dongs":["9000000010"],"acceptedCount":7,"distanceM":90.00402309864181}}', '');
+INSERT INTO points VALUES (2, 1778806800000, 372750000, 1267750000, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806810000, 372750000, 1267751695, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806820000, 372750000, 1267753391, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806830000, 372750000, 1267755086, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806840000, 372750000, 1267756781, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806850000, 372750000, 1267758476, 5, 1, 0, '9000000010');
+INSERT INTO points VALUES (2, 1778806860000, 372750000, 1267760172, 5, 1, 0, '9000000010');
+INSERT INTO walk_dongs VALUES (2, '9000000010', 1778806800000);
+INSERT INTO visits VALUES ('9000000010', 2, 1778806800000, 0);
