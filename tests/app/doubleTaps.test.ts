@@ -60,7 +60,9 @@ test('on Delete all records answers no question, nor opens the tab under Cancel'
 test('quick taps on different things all count', async () => {
   await seed([stroll(cell(1), T0 - 9e6, 3)]);
   await launch();
-  await tap(screen.getByLabelText('Stats'), {x: 160});
+  await press(/1 new/);
+  await tap(button('Back'), {y: 400});
+  await tap(screen.getByLabelText('Stats'), {x: 160, afterMs: 100});
   await tap(screen.getByLabelText('Home'), {x: 150, afterMs: 100});
   await tap(button(/1 new/), {y: 400, afterMs: 100});
   await tap(button('Delete'), {x: 360, y: 80, afterMs: 100});

@@ -6,7 +6,8 @@ import type {GestureResponderEvent} from 'react-native';
 
 export const DOUBLE_TAP = {withinMs: 500, withinPoints: 48};
 
-let last = {x: 0, y: 0, at: -Infinity};
+const NO_TAP = {x: 0, y: 0, at: -Infinity};
+let last = NO_TAP;
 
 /** Null for a keyboard or a screen reader, which press no place. */
 function tapOf(event?: GestureResponderEvent) {
@@ -26,5 +27,10 @@ export function isSecondTap(event?: GestureResponderEvent): boolean {
 }
 
 export function rememberTap(event?: GestureResponderEvent) {
-  last = tapOf(event) ?? last;
+  last = tapOf(event) ?? NO_TAP;
+}
+
+/** For a control whose own taps may be followed at any speed. */
+export function forgetTap() {
+  last = NO_TAP;
 }

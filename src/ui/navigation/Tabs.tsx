@@ -11,7 +11,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {useFormat} from '../hooks/useFormat';
-import {isSecondTap} from '../lib/doubleTap';
+import {forgetTap, isSecondTap} from '../lib/doubleTap';
 import {colors, fonts, pressed} from '../lib/theme';
 import {HomeScreen} from '../screens/Home';
 import {MapTabScreen} from '../screens/Map';
@@ -81,7 +81,9 @@ function TabButton({onPress, style, ...props}: TabButtonProps) {
     <Pressable
       {...props}
       onPress={event => {
-        if (!isSecondTap(event)) onPress?.(event);
+        if (isSecondTap(event)) return;
+        forgetTap();
+        onPress?.(event);
       }}
       style={state => [style, state.pressed && pressed]}
     />
