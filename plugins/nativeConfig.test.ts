@@ -38,6 +38,7 @@ test('Android asks for exactly these permissions', () => {
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
   const write = declared.find(entry => nameOf(entry).startsWith('WRITE'));

@@ -164,7 +164,7 @@ test('a Korean phone gets Korean screens, toast and notification', async () => {
   setLanguage('ko');
   await launch();
   await press('산책 시작');
-  await walk(stroll(cell(1), T0, 2));
+  await walk(stroll(cell(1), T0, 4));
   expect(screen.getByText('가상1동 첫 방문!')).toBeOnTheScreen();
   expect(gps.running.foregroundService.notificationTitle).toBe(
     '산책을 기록하고 있어요',
