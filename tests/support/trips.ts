@@ -5,8 +5,7 @@ import {offset, seededRandom} from './paths';
 // Seeded days out: a true path, one sample a second, and what a phone makes of it.
 
 /** The error that wanders, the error that is new in each fix, and what is claimed. */
-export const SKIES = {
-  perfect: {wanderM: 0, scatterM: 0, accuracyM: 5},
+const SKIES = {
   open: {wanderM: 3, scatterM: 0.4, accuracyM: 6},
   towers: {wanderM: 9, scatterM: 1.5, accuracyM: 16},
   indoors: {wanderM: 11, scatterM: 1, accuracyM: 20},
@@ -16,13 +15,16 @@ export const SKIES = {
   none: null,
 };
 
+type Sky = keyof typeof SKIES;
+type Fault = (fix: Fix, first: Fix) => Partial<Fix>;
+
 const WANDER_MEMORY_S = 45;
 
 export class Trip {
-  samples = [];
+  samples: (Place & {sky: Sky; isOnFoot: boolean})[] = [];
   walkedM = 0;
   private heading = Math.PI / 2;
-  private sky = 'open';
+  private sky: Sky = 'open';
   random: () => number;
 
   constructor(
@@ -32,13 +34,13 @@ export class Trip {
     this.random = seededRandom(seed);
   }
 
-  between = (low, high) => low + (high - low) * this.random();
+  between = (low: number, high: number) => low + (high - low) * this.random();
 
   private normal = () =>
     Math.sqrt(-2 * Math.log(1 - this.random())) *
     Math.cos(2 * Math.PI * this.random());
 
-  private move(metres, isOnFoot) {
+  private move(metres: number, isOnFoot: boolean) {
     const {heading, sky} = this;
     this.here = offset(
       this.here,
@@ -49,13 +51,13 @@ export class Trip {
     if (isOnFoot) this.walkedM += metres;
   }
 
-  under(sky: keyof typeof SKIES) {
+  under(sky: Sky) {
     this.sky = sky;
     return this;
   }
 
   /** On foot, along streets that lead east on the whole. */
-  walk(metres, pace = 1.35) {
+  walk(metres: number, pace = 1.35) {
     for (let left = metres, block = 0; left > 0; left -= pace, block -= pace) {
       if (block <= 0) {
         block = this.between(80, 240);
@@ -66,16 +68,16 @@ export class Trip {
     return this;
   }
 
-  stand(seconds, isOnFoot = true) {
+  stand(seconds: number, isOnFoot = true) {
     for (let second = 0; second < seconds; second++) this.move(0, isOnFoot);
     return this;
   }
 
   /** Stands in a vehicle. */
-  halt = seconds => this.stand(seconds, false);
+  halt = (seconds: number) => this.stand(seconds, false);
 
   /** Due east in a vehicle, from rest to rest. */
-  ride(metres, top = 12) {
+  ride(metres: number, top = 12) {
     this.heading = Math.PI / 2;
     for (let left = metres, speed = 0; left > 0; left -= speed) {
       speed = Math.min(top, speed + 1.1, Math.sqrt(2.2 * left), left + 0.01);
@@ -84,7 +86,7 @@ export class Trip {
     return this;
   }
 
-  bus(stops) {
+  bus(stops: number) {
     for (let stop = 0; stop < stops; stop++) {
       if (stop) this.halt(this.between(15, 50));
       this.ride(this.between(400, 700), this.between(9, 14));
@@ -113,9 +115,14 @@ export class Trip {
 }
 
 /** Replaces the fixes of `lengthS` seconds, from `fromS` on. */
-export function during(fixes: Fix[], fromS, lengthS, change): Fix[] {
-  const from = fixes[0].t + fromS * 1000;
-  const first = fixes.find(({t}) => t >= from);
+export function during(
+  fixes: Fix[],
+  fromS: number,
+  lengthS: number,
+  change: Fault,
+): Fix[] {
+  const from = fixes[0]!.t + fromS * 1000;
+  const first = fixes.find(({t}) => t >= from)!;
   return fixes.map(fix =>
     fix.t >= from && fix.t < from + lengthS * 1000
       ? {...fix, ...change(fix, first)}
@@ -124,13 +131,21 @@ export function during(fixes: Fix[], fromS, lengthS, change): Fix[] {
 }
 
 /** The same fault, again and again. */
-export function every(fixes: Fix[], periodS, lengthS, change): Fix[] {
-  const totalS = (fixes.at(-1).t - fixes[0].t) / 1000;
+export function every(
+  fixes: Fix[],
+  periodS: number,
+  lengthS: number,
+  change: Fault,
+): Fix[] {
+  const totalS = (fixes.at(-1)!.t - fixes[0]!.t) / 1000;
   for (let fromS = periodS; fromS + lengthS + 30 < totalS; fromS += periodS) {
     fixes = during(fixes, fromS, lengthS, change);
   }
   return fixes;
 }
 
-export const thrown = (northM: number) => fix => offset(fix, 0, northM);
-export const frozen = (_, {lon, lat}) => ({lon, lat});
+export const thrown =
+  (northM: number): Fault =>
+  fix =>
+    offset(fix, 0, northM);
+export const frozen: Fault = (_, {lon, lat}) => ({lon, lat});

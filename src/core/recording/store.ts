@@ -56,8 +56,16 @@ function revisedPoints({before, fixes, marks}: Change): TrackPoint[] {
   while (isSamePoint(earlier[same], marks[same])) same++;
 
   const points = new Map<number, TrackPoint>();
-  const reject = (fix: GoodFix) =>
-    points.set(fix.t, {...fix, accepted: false, segment: 0, dongCode: null});
+  const reject = ({t, lon, lat, accuracyM}: GoodFix) =>
+    points.set(t, {
+      t,
+      lon,
+      lat,
+      accuracyM,
+      accepted: false,
+      segment: 0,
+      dongCode: null,
+    });
   fixes.forEach(reject);
   earlier.slice(same).forEach(reject);
   for (const mark of marks.slice(same)) {

@@ -10,6 +10,8 @@ import {firstNoise, nextNoise, Noise, roamOf, strideOf} from './noise';
 const REPEAT_M = 0.3;
 /** Under the spec's gap, so that the slowest walk stays in one segment. */
 const MAX_STEP_MS = 100_000;
+/** So that the newest minutes stay few steps at any speed. */
+const MIN_STEP_MS = 2900;
 const MIN_JUMP_M = 15;
 const JUMP_PER_WOBBLE = 5;
 /** A step is set before such a gain in speed, so that no hop is half a ride. */
@@ -118,7 +120,7 @@ function isStep(steps: Step[], tip: Step): boolean {
   const last = steps.at(-1)!;
   return (
     tip.t - last.t > MAX_STEP_MS ||
-    roughMetres(last, tip) >= tip.strideM ||
+    (tip.t - last.t >= MIN_STEP_MS && roughMetres(last, tip) >= tip.strideM) ||
     (tip.dongCode !== last.dongCode &&
       tip.strideM <= MAX_STRIDE_AT_BORDER_M &&
       steps.every(step => step.dongCode !== tip.dongCode))

@@ -20,7 +20,7 @@ const MIN_PROVISIONAL_MS = MAX_EXCURSION_MS + 30_000;
 /** Steps that prove nothing settle at this age, unless they are few. */
 const MAX_PROVISIONAL_MS = 15 * 60_000;
 const FEW_STEPS = 24;
-const MAX_STEPS = 150;
+const MAX_STEPS = 70;
 /** Settled steps that are kept, to judge the next ones by. */
 const LEAD_IN_STEPS = 6;
 
