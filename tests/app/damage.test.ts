@@ -14,6 +14,7 @@ import {
   databaseFile,
   deleteAll,
   installPack,
+  kill,
   launch,
   openTab,
   press,
@@ -104,6 +105,22 @@ test('damage among the newest points does not keep a new walk from being stored'
 
   expect(await count('points WHERE walk = 4')).toBe(11);
   expect(await count('points WHERE walk = 2')).toBeGreaterThan(300);
+  await expectSound();
+});
+
+test('damage in the open walk lets the walker in, to end and delete it', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const path = stroll(cell(9), T0, 301);
+  await startWalk();
+  await walk(path);
+  await kill();
+  damagePageOf(databaseFile(), path[150]);
+  await launch();
+  await press('End');
+  await press('Delete');
+  await press('Delete walk');
+
+  expect(await count('walks')).toBe(3);
   await expectSound();
 });
 

@@ -13,11 +13,14 @@ import {
   deleteAll,
   installIn,
   installPack,
+  jump,
   kill,
   launch,
   openTab,
   press,
   seed,
+  startWalk,
+  walk,
 } from './phone';
 import {filesHolding, filesIn} from './storage';
 
@@ -46,6 +49,12 @@ function fillDisk() {
     if (/^\s*(INSERT|UPDATE|DELETE|VACUUM)/m.test(sql))
       throw new Error('database or disk is full');
   };
+}
+
+function freeDisk() {
+  fs.rmSync(`${files.root}/other-apps`, {force: true});
+  files.bytesLeft = Infinity;
+  disk.beforeStatement = () => {};
 }
 
 beforeEach(async () => {
@@ -83,6 +92,20 @@ test('opening that must write, as for a new format, is given the reserve', async
   expect(screen.getByText('Start walk')).toBeOnTheScreen();
 });
 
+test('an interrupted walk does not stand in the way of Delete all', async () => {
+  freeDisk();
+  await startWalk();
+  await walk(stroll(cell(9), T0, 21));
+  await kill();
+  jump(3_600_000);
+  fillDisk();
+
+  await launch();
+  await press('End');
+  await deleteAll();
+  expect(filesHolding(storedBytesOf(WALKS[0][50]))).toEqual([]);
+});
+
 test('a boundary update waits for room', async () => {
   const pack = `${elsewhere()}/next.pack`;
   fs.writeFileSync(pack, nextEditionPack());
@@ -108,6 +131,6 @@ test.each([
   expect(filesHolding(storedBytesOf(WALKS[0][50]))).toEqual([]);
 
   await kill();
-  fs.rmSync(`${files.root}/other-apps`, {force: true});
+  freeDisk();
   expect(await count('walks')).toBe(walksLeft);
 });
