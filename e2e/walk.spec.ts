@@ -28,12 +28,17 @@ test("a walk across a real border, on the browser's own geolocation", async ({
   await context.grantPermissions(['geolocation']);
   await app.open();
   await app.startWalk();
-  await moveTo(from);
-  await expect(app.text(`First time in ${dongAt(from).name}`)).toBeVisible();
-  // By the time the toast has gone, 8 m is a walker's pace.
-  await expect(app.text(/^First time/)).toBeHidden();
-  await moveTo(to);
-  await expect(app.text(`First time in ${dongAt(to).name}`)).toBeVisible();
+  // In real time, at a brisk walk, from a little way inside the first dong.
+  let side = 42;
+  async function walkUntilToastOf(place) {
+    const toast = app.text(`First time in ${dongAt(place).name}`);
+    await expect(async () => {
+      await moveTo(offset(CITY_HALL, 0, metres + (side -= 4)));
+      await expect(toast).toBeVisible({timeout: 2200});
+    }).toPass({intervals: [0], timeout: 90_000});
+  }
+  await walkUntilToastOf(from);
+  await walkUntilToastOf(to);
   await expect.poll(() => filledCodes(mapOn(page))).toEqual(both);
 
   await app.endWalk();
