@@ -6,6 +6,8 @@ type Notes = {
   hasAskedAll: true;
   /** Android's foreground service was started, and has not been seen to stop. */
   mayHaveService: true;
+  /** The address of iOS's copy of a file that was picked for import. */
+  importCopy: string;
   /** A picker is open for this walk. */
   picking: {walkId: string; origin: 'library' | 'camera'};
 };

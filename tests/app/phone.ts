@@ -42,7 +42,11 @@ beforeEach(() => {
     .spyOn(performance, 'now')
     .mockImplementation(() => Date.now() - steppedMs);
   installIn(newFolder());
-  Object.assign(files, {pickedFolder: null, bytesLeft: Infinity});
+  Object.assign(files, {
+    pickedFolder: null,
+    pickedFile: null,
+    bytesLeft: Infinity,
+  });
   disk.beforeStatement = () => {};
   for (const id of ['mirror', 'notes']) createMMKV({id}).clearAll();
   resetAlbum();

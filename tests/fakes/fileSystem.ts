@@ -3,9 +3,14 @@ import path from 'node:path';
 
 // The part of expo-file-system that the app uses, over real folders.
 
-export const files = {root: '', pickedFolder: null, bytesLeft: Infinity};
+export const files = {
+  root: '',
+  pickedFolder: null,
+  pickedFile: null,
+  bytesLeft: Infinity,
+};
 
-export const FileMode = {WriteOnly: 'w'};
+export const FileMode = {ReadOnly: 'r', WriteOnly: 'w'};
 
 /** A folder that the walker picked is on another drive, behind a content URI. */
 const isPicked = uri =>
@@ -53,6 +58,17 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  /** iOS hands over a copy in the app's temporary folder, and Android the original. */
+  static async pickFileAsync() {
+    if (!files.pickedFile) return {result: null, canceled: true};
+    const copy = path.join(files.root, 'cache', 'picked-copy');
+    const isCopied = jest.requireActual('react-native').Platform.OS === 'ios';
+    if (isCopied) fs.copyFileSync(files.pickedFile, copy);
+    return {
+      result: new File(isCopied ? copy : files.pickedFile),
+      canceled: false,
+    };
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.uri));
   }
@@ -62,7 +78,14 @@ export class File extends Entry {
   }
   open(mode) {
     if (isPicked(this.uri) && mode !== 'w') throw new Error('Opened read-only');
+    const {uri} = this;
     return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(
+          fs.readFileSync(uri).subarray(this.offset, (this.offset += length)),
+        );
+      },
       writeBytes: bytes => {
         if (!isPicked(this.uri) && (files.bytesLeft -= bytes.length) < 0) {
           throw new Error('No space left on device');

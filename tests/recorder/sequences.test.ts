@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {connectNodeSqlite} from '../../scripts/lib/nodeSqlite';
 import {evaluateBadges, readAwards} from '../../src/core/progress/badges';
-import {expectConsistent} from '../support/invariants';
+import {expectConsistent, expectDaysAddUp} from '../support/invariants';
 import {fixAt, offset} from '../support/paths';
 import {openRecords} from '../support/records';
 import {cell, openStandIn} from '../support/standIn';
@@ -92,6 +92,7 @@ test('any sequence of commands, fixes and deaths keeps the records consistent', 
       async actions => {
         const {db, exported, rows} = await play(actions);
         expectConsistent(await exported(), boundaries);
+        await expectDaysAddUp({rows});
 
         const awards = await db.read(readAwards);
         await db.write(sql => evaluateBadges(sql, boundaries));

@@ -41,3 +41,23 @@ export function expectConsistent({walks, dongVisits}, boundaries) {
   expect(dongVisits).toEqual([...visits.values()]);
   expect(walks.filter(walk => walk.state !== 'ended').length).toBeLessThan(2);
 }
+
+/** Each ended walk's days sum to its totals, and hold its dongs. */
+export async function expectDaysAddUp({rows}) {
+  const walks = await rows(
+    `SELECT distance_m AS metres, active_ms / 1000 AS seconds,
+       (SELECT total(distance_m) FROM walk_days WHERE walk = key) AS dayMetres,
+       (SELECT total(active_sec) FROM walk_days WHERE walk = key) AS daySeconds,
+       (SELECT count(*) FROM walk_dongs WHERE walk = key) AS dongs,
+       (SELECT count(DISTINCT value) FROM walk_days, json_each(dongs)
+        WHERE walk = walks.key) AS dayDongs
+     FROM walks WHERE state = 'ended'`,
+  );
+  for (const walk of walks) {
+    expect(walk.dayMetres).toBeCloseTo(walk.metres, 6);
+    expect(walk).toMatchObject({
+      daySeconds: walk.seconds,
+      dayDongs: walk.dongs,
+    });
+  }
+}

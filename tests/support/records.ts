@@ -1,5 +1,7 @@
 import {openScriptedRecorder} from '../../scripts/lib/scriptedRecorder';
 import {connectNodeSqlite} from '../../scripts/lib/nodeSqlite';
+import {importRecords} from '../../src/core/importing/importRecords';
+import {evaluateBadges} from '../../src/core/progress/badges';
 import {openStandIn} from './standIn';
 
 /** Wednesday 13 May 2026, 10:00 in Seoul. */
@@ -20,6 +22,22 @@ export async function openRecords({
     ...records,
     boundaries,
     exported: async () => JSON.parse(await exportJson()),
+    /** In pieces, as the app reads a file, and with the badges that it then settles. */
+    async importText(text, onProgress?) {
+      const bytes = Buffer.from(text);
+      const read = async (offset, length) =>
+        bytes.subarray(offset, offset + length);
+      try {
+        return await importRecords(
+          db,
+          boundaries,
+          {size: bytes.length, read},
+          onProgress,
+        );
+      } finally {
+        await db.write(sql => evaluateBadges(sql, boundaries));
+      }
+    },
     rows: query => db.read(sql => sql.query(query)),
     async walk(fixes) {
       source.setTime(fixes[0].t);

@@ -1,5 +1,7 @@
 import type {Boundaries, District, Province} from '../boundaries/pack';
+import {markDone} from '../storage/chores';
 import type {Sql} from '../storage/database';
+import {WALK_ORDER} from '../storage/walks';
 
 const DONG_MILESTONES = [10, 50, 100, 200, 500];
 const DISTANCE_MILESTONES_KM = [10, 50, 100];
@@ -55,15 +57,16 @@ export async function evaluateBadges(sql: Sql, boundaries: Boundaries) {
 
   await sql.run('DELETE FROM badges');
   await sql.run(
-    'INSERT INTO badges SELECT key, value FROM json_each(?)',
+    'INSERT INTO badges (id, earned_at) SELECT key, value FROM json_each(?)',
     JSON.stringify(awards),
   );
+  await markDone(sql, 'badges');
 }
 
 async function awardForPlaces(sql: Sql, boundaries: Boundaries, award: Award) {
   const visits = await sql.query<{dong: string; at: number}>(
     `SELECT dong, ended_at AS at FROM visits JOIN walks ON key = walk
-     WHERE state = 'ended' ORDER BY walk`,
+     WHERE state = 'ended' ORDER BY ${WALK_ORDER}`,
   );
   for (const goal of DONG_MILESTONES) {
     const visit = visits[goal - 1];
@@ -86,7 +89,7 @@ async function awardForDistance(sql: Sql, award: Award) {
   for (const goal of DISTANCE_MILESTONES_KM) {
     const [walk] = await sql.query<{at: number}>(
       `SELECT at FROM (
-         SELECT ended_at AS at, sum(distance_m) OVER (ORDER BY key) AS total
+         SELECT ended_at AS at, sum(distance_m) OVER (ORDER BY ${WALK_ORDER}) AS total
          FROM walks WHERE state = 'ended'
        ) WHERE total >= ? LIMIT 1`,
       goal * 1000,
@@ -95,19 +98,21 @@ async function awardForDistance(sql: Sql, award: Award) {
   }
 }
 
+/** The days that count for a streak. A walk with no distance counts where it began. */
+const STREAK_DAYS_SQL = `
+  SELECT CAST(julianday(day) AS INTEGER) AS number, min(ended_at) AS at
+  FROM walk_days JOIN walks ON key = walk
+  WHERE walk_days.distance_m > 0 OR (walks.distance_m = 0 AND day = date(started_local))
+  GROUP BY day`;
+
 async function awardForStreak(sql: Sql, award: Award) {
   // Of all runs of consecutive days, the one that was completed first.
-  const [walk] = await sql.query<{at: number}>(
-    `WITH days AS (
-       SELECT CAST(julianday(date(started_local)) AS INTEGER) AS day,
-         min(key) AS walk
-       FROM walks WHERE state = 'ended' GROUP BY day
-     ), runs AS (
-       SELECT count(*) OVER run AS length, max(walk) OVER run AS walk FROM days
-       WINDOW run AS (ORDER BY day RANGE ${STREAK_DAYS - 1} PRECEDING)
-     )
-     SELECT ended_at AS at FROM walks
-     WHERE key = (SELECT min(walk) FROM runs WHERE length = ${STREAK_DAYS})`,
+  const [first] = await sql.query<{at: number}>(
+    `SELECT at FROM (
+       SELECT count(*) OVER run AS length, max(at) OVER run AS at
+       FROM (${STREAK_DAYS_SQL})
+       WINDOW run AS (ORDER BY number RANGE ${STREAK_DAYS - 1} PRECEDING)
+     ) WHERE length = ${STREAK_DAYS} ORDER BY at LIMIT 1`,
   );
-  if (walk) award({kind: 'streak', goal: STREAK_DAYS}, walk.at);
+  if (first) award({kind: 'streak', goal: STREAK_DAYS}, first.at);
 }

@@ -1,11 +1,17 @@
 import type {Boundaries} from '../boundaries/pack';
 import type {Sql} from '../storage/database';
 import {evaluateBadges} from './badges';
+import {recomputeWalk} from './recompute';
+import {claimVisits} from './visits';
 
+/** Brings all that follows from an ended walk's points up to date. */
 export async function finishWalk(
   sql: Sql,
   boundaries: Boundaries,
-  _walk: number,
+  walk: number,
+  recompute = recomputeWalk,
 ) {
+  await recompute(sql, boundaries, walk);
+  await claimVisits(sql, walk);
   await evaluateBadges(sql, boundaries);
 }

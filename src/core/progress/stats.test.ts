@@ -13,7 +13,7 @@ async function statsAfter(starts, period, now) {
   return db.read(sql => readStats(sql, period, now));
 }
 
-test('a week runs from Monday, and a walk belongs to the day it began', async () => {
+test('a week runs from Monday, and midnight divides a walk', async () => {
   const stats = await statsAfter(
     [
       [1, '2026-05-10T23:59:30'],
@@ -28,7 +28,7 @@ test('a week runs from Monday, and a walk belongs to the day it began', async ()
   expect(stats.distanceM).toBeCloseTo(450, 0);
   expect(stats.days[0].day).toBe('2026-05-11');
   expect(stats.days.map(day => Math.round(day.distanceM))).toEqual([
-    300, 0, 0, 0, 0, 0, 150,
+    420, 0, 0, 0, 0, 0, 30,
   ]);
 });
 
@@ -42,7 +42,7 @@ test('a month has all of its days, and none of the next', async () => {
     'month',
     seoul('2028-02-01T00:00:00'),
   );
-  expect(stats).toMatchObject({walkCount: 1, dongCount: 1});
+  expect(stats).toMatchObject({walkCount: 1, dongCount: 2});
   expect(stats.days).toHaveLength(29);
 });
 

@@ -7,7 +7,6 @@ import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {subDays} from 'date-fns/subDays';
 import type {Sql} from '../storage/database';
-import {SELECT_ACTIVE_SEC} from '../storage/walks';
 
 export type Period = 'week' | 'month' | 'all';
 
@@ -36,9 +35,7 @@ function chartDays(period: Period, now: number): string[] {
   return eachDayOfInterval(interval).map(localDay);
 }
 
-const ENDED_BETWEEN = `state = 'ended' AND started_local BETWEEN ? AND ?`;
-
-/** A walk belongs to the local day on which it started, wherever the phone is now. */
+/** A walk is counted on the day it started, and its figures on the days they were walked. */
 export async function readStats(
   sql: Sql,
   period: Period,
@@ -49,18 +46,19 @@ export async function readStats(
   const range = period === 'all' ? ['0', '9'] : charted;
 
   const [totals] = await sql.query<Omit<Stats, 'days'>>(
-    `SELECT total(distance_m) AS distanceM,
-       total(${SELECT_ACTIVE_SEC}) AS activeSec,
-       count(*) AS walkCount,
-       (SELECT count(DISTINCT dong) FROM walks JOIN walk_dongs ON walk = key
-        WHERE ${ENDED_BETWEEN}) AS dongCount
-     FROM walks WHERE ${ENDED_BETWEEN}`,
+    `SELECT total(distance_m) AS distanceM, total(active_sec) AS activeSec,
+       (SELECT count(*) FROM walks
+        WHERE state = 'ended' AND started_local BETWEEN ? AND ?) AS walkCount,
+       (SELECT count(DISTINCT value) FROM walk_days, json_each(dongs)
+        WHERE day BETWEEN ? AND ?) AS dongCount
+     FROM walk_days WHERE day BETWEEN ? AND ?`,
+    ...range,
     ...range,
     ...range,
   );
   const walked = await sql.query<DailyDistance>(
-    `SELECT date(started_local) AS day, total(distance_m) AS distanceM
-     FROM walks WHERE ${ENDED_BETWEEN} GROUP BY day`,
+    `SELECT day, total(distance_m) AS distanceM
+     FROM walk_days WHERE day BETWEEN ? AND ? GROUP BY day`,
     ...charted,
   );
   return {

@@ -1,5 +1,5 @@
 import type {Sql} from '../storage/database';
-import {SELECT_UTC_OFFSET} from '../storage/walks';
+import {SELECT_UTC_OFFSET, WALK_ORDER} from '../storage/walks';
 
 // `walk_dongs` lists each walk's dongs, and `visits` holds the earliest walk of
 // each dong. Nothing here reads the points.
@@ -55,13 +55,40 @@ export async function reviseEntry(sql: Sql, revision: Revision) {
 export const confirmVisits = (sql: Sql, walk: number) =>
   sql.run('UPDATE visits SET is_sure = 1 WHERE walk = ? AND NOT is_sure', walk);
 
+/** Of the rows of `walk_dongs` that meet a condition, each dong's earliest. */
+export const selectEarliest = (condition: string) => `
+  SELECT dong, walk, first_at FROM (
+    SELECT dong, walk, first_at,
+      row_number() OVER (PARTITION BY dong ORDER BY ${WALK_ORDER}) AS place
+    FROM walk_dongs JOIN walks ON key = walk WHERE ${condition}
+  ) WHERE place = 1`;
+
 /** Gives each dong that has no visit to the earliest walk that passed there. */
 export async function fillMissingVisits(sql: Sql) {
-  // With min(), SQLite takes first_at from the row that holds the minimum.
   await sql.run(
     `INSERT INTO visits (dong, walk, first_at, announced)
-     SELECT dong, min(walk), first_at, 1 FROM walk_dongs
-     WHERE dong NOT IN (SELECT dong FROM visits) GROUP BY dong`,
+     SELECT *, 1 FROM (${selectEarliest(
+       'dong IN (SELECT dong FROM walk_dongs EXCEPT SELECT dong FROM visits)',
+     )})`,
+  );
+}
+
+/** Makes the visits agree with a walk's dongs, wherever in time that walk falls. */
+export async function claimVisits(sql: Sql, walk: number) {
+  const lost = await sql.query(
+    `DELETE FROM visits
+     WHERE walk = ? AND dong NOT IN (SELECT dong FROM walk_dongs WHERE walk = visits.walk)
+     RETURNING dong`,
+    walk,
+  );
+  if (lost.length) await fillMissingVisits(sql);
+  await sql.run(
+    `INSERT INTO visits (dong, walk, first_at, announced)
+     SELECT dong, walk, first_at, 1 FROM walk_dongs WHERE walk = ?
+     ON CONFLICT DO UPDATE SET walk = excluded.walk, first_at = excluded.first_at, is_sure = 1
+     WHERE (SELECT ${WALK_ORDER} FROM walks WHERE key = excluded.walk)
+       <= (SELECT ${WALK_ORDER} FROM walks WHERE key = visits.walk)`,
+    walk,
   );
 }
 

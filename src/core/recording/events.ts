@@ -2,6 +2,7 @@ import type {ClockReading} from '../clock';
 import {roughMetres} from '../geo';
 import type {GoodFix} from './fix';
 import {
+  end,
   liveUntil,
   newWalk,
   receive,
@@ -23,7 +24,8 @@ const MAX_STEP_MS = 6000;
 
 export type WalkEvent =
   | {kind: 'fixes'; fixes: GoodFix[]}
-  | {kind: 'heartbeat' | 'pause' | 'resume' | 'end'};
+  | {kind: 'heartbeat' | 'pause' | 'resume'}
+  | {kind: 'end'; at?: number};
 
 export type Moment = {
   reading: ClockReading;
@@ -58,7 +60,7 @@ function inLife(
 ): Change[] {
   if (walk.state !== 'recording') {
     if (walk.state === 'ended') return [];
-    if (event.kind === 'end') return [liveUntil(walk, walk.timeline, 'ended')];
+    if (event.kind === 'end') return [end(walk, walk.timeline, event.at)];
     if (event.kind !== 'resume') return [];
     return [resume(walk, afterPause(walk.timeline, reading))];
   }
@@ -80,7 +82,7 @@ function inLife(
     case 'pause':
       return [liveUntil(walk, timeline, 'paused')];
     case 'end':
-      return [liveUntil(walk, timeline, 'ended')];
+      return [end(walk, timeline, event.at)];
     default:
       return [liveUntil(walk, timeline)];
   }

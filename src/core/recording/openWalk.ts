@@ -32,6 +32,8 @@ export type Change = {
   fixes: GoodFix[];
   /** What has become of `before`'s provisional points, and those accepted since. */
   marks: Mark[];
+  /** With End: all that came after this time is cut off. */
+  endAt?: number;
 };
 
 const changeTo = (before: OpenWalk, changes: Partial<OpenWalk>): Change => ({
@@ -66,6 +68,15 @@ export const liveUntil = (
   timeline: Timeline,
   state = walk.state,
 ) => changeTo(walk, {state, timeline, activeMs: activeUntil(walk, timeline)});
+
+export const end = (
+  walk: OpenWalk,
+  timeline: Timeline,
+  endAt?: number,
+): Change => ({
+  ...liveUntil(walk, timeline, 'ended'),
+  endAt,
+});
 
 /** Records a batch of plausible fixes. */
 export function receive(

@@ -49,7 +49,7 @@ export async function openRecorder(parts: Parts) {
     boundaries.dongAt(lon, lat)?.code ?? null;
   const listeners = new Set<(update: RecorderUpdate) => void>();
   const backlog = createBacklog(changes =>
-    db.write(sql => storeChanges(sql, boundaries, changes)),
+    storeChanges(db, boundaries, changes),
   );
 
   const restored = await db.read(sql => restoreWalk(sql, edition, dongAt));
@@ -167,9 +167,9 @@ export async function openRecorder(parts: Parts) {
       withSource(() => handle(reading, {kind: 'resume'})),
     ),
 
-    /** As with Pause. A walk that is not recording ends where it stopped. */
-    end: command(async reading =>
-      (await handle(reading, {kind: 'end'})) ? 'unsaved' : 'saved',
+    /** As with Pause. A walk that is not recording ends where it stopped, or at `at`. */
+    end: command(async (reading, at?: number) =>
+      (await handle(reading, {kind: 'end', at})) ? 'unsaved' : 'saved',
     ),
 
     /** A sign of life while no fixes come. It also retries what is unsaved. */

@@ -16,6 +16,8 @@ export type WalkStatus = {
   id: string;
   state: Exclude<WalkState, 'ended'>;
   startedAt: number;
+  /** Its last sign of life, which is where End would end it. */
+  aliveAt: number;
   distanceM: number;
   activeMs: number;
   /** Null from Start or Resume until there is a good fix. */
@@ -44,6 +46,7 @@ export function statusOf(walk: OpenWalk | null): WalkStatus | null {
     id,
     state,
     startedAt,
+    aliveAt: walk.timeline.now,
     distanceM: last?.distanceM ?? 0,
     activeMs,
     position: here ? [here.lon, here.lat] : null,

@@ -1,7 +1,10 @@
 import type {Boundaries} from '../boundaries/pack';
+import {cutWalk} from '../progress/cut';
 import {finishWalk} from '../progress/finish';
+import {keepKnownDongs, recomputeWalk} from '../progress/recompute';
 import {confirmVisits, reviseEntry, type Entry} from '../progress/visits';
-import type {Sql} from '../storage/database';
+import type {Database, Sql} from '../storage/database';
+import {onFault} from '../storage/faults';
 import {savePoints, type TrackPoint} from '../storage/points';
 import {wallClockAt} from '../storage/walks';
 import {writeCheckpoint} from './checkpoint';
@@ -10,8 +13,6 @@ import {newWalk, type Change, type OpenWalk} from './openWalk';
 import type {Mark} from './rules/marks';
 import {lastMark} from './rules/track';
 import type {Timeline} from './timeline';
-
-// Writes the open walk's transitions. Call these inside a transaction.
 
 export async function insertWalk(
   sql: Sql,
@@ -31,11 +32,22 @@ export async function insertWalk(
   return walk;
 }
 
-/** Resolves to whether anything that the screens read has changed. */
-export async function storeChanges(
+/** One transaction. Resolves to whether anything that the screens read has changed. */
+export function storeChanges(
+  db: Database,
+  boundaries: Boundaries,
+  changes: Change[],
+) {
+  const attempt = (canReadPoints: boolean) =>
+    db.write(sql => write(sql, boundaries, changes, canReadPoints));
+  return attempt(true).catch(onFault('damaged', () => attempt(false)));
+}
+
+async function write(
   sql: Sql,
   boundaries: Boundaries,
   changes: Change[],
+  canReadPoints: boolean,
 ): Promise<boolean> {
   let changedRecords = false;
   for (const change of changes) {
@@ -43,9 +55,14 @@ export async function storeChanges(
     if (await storeEntries(sql, change)) changedRecords = true;
     if (await storeState(sql, change)) changedRecords = true;
   }
-  const {walk} = changes.at(-1)!;
+  const {walk, endAt} = changes.at(-1)!;
   await storeTotals(sql, walk, boundaries.edition);
-  if (walk.state === 'ended') await finishWalk(sql, boundaries, walk.key);
+  if (endAt !== undefined && canReadPoints) {
+    await cutWalk(sql, boundaries, walk.key, {from: endAt, to: null});
+  } else if (walk.state === 'ended') {
+    const recompute = canReadPoints ? recomputeWalk : keepKnownDongs;
+    await finishWalk(sql, boundaries, walk.key, recompute);
+  }
   return changedRecords;
 }
 

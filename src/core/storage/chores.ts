@@ -4,7 +4,7 @@ import type {Sql} from './database';
  * Clean-up that cannot be part of a transaction. It is noted in the one that
  * makes it necessary, so that a kill in between only delays it.
  */
-export type Chore = 'compaction' | 'caches';
+export type Chore = 'compaction' | 'caches' | 'badges';
 
 const nameOf = (chore: Chore) => `owed:${chore}`;
 

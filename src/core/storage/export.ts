@@ -1,7 +1,8 @@
+import {selectEarliest} from '../progress/visits';
 import type {Database, SqlValue} from './database';
 import {onFault} from './faults';
 import {SELECT_LAT, SELECT_LON} from './points';
-import {SELECT_ACTIVE_SEC} from './walks';
+import {SELECT_ACTIVE_SEC, WALK_ORDER} from './walks';
 
 // SQLite writes the JSON, a walk at a time. That keeps the work off the
 // JavaScript thread and the memory flat, however many walks there are.
@@ -14,12 +15,9 @@ const iso = (column: string) =>
 const WITH_VISITS = `
   WITH asked (last, skipped) AS (SELECT ?, ?),
   skipped AS (SELECT value FROM json_each((SELECT skipped FROM asked))),
-  inherited AS (
-    SELECT dong, min(walk) AS walk, first_at FROM walk_dongs
-    WHERE walk NOT IN skipped
-      AND dong IN (SELECT dong FROM visits WHERE walk IN skipped)
-    GROUP BY dong
-  )`;
+  inherited AS (${selectEarliest(
+    'walk NOT IN skipped AND dong IN (SELECT dong FROM visits WHERE walk IN skipped)',
+  )})`;
 
 const visitsWhere = (condition: string) => `
   SELECT dong, walk, first_at FROM visits
@@ -66,7 +64,7 @@ const VISITS = `${WITH_VISITS}
   )) AS json
   FROM (
     SELECT dong, id, first_at FROM (${visitsWhere('walk <= (SELECT last FROM asked)')})
-    JOIN walks ON key = walk ORDER BY walk, first_at
+    JOIN walks ON key = walk ORDER BY ${WALK_ORDER}, first_at
   )`;
 
 export type ExportOptions = {
@@ -86,7 +84,7 @@ export async function exportRecords(db: Database, options: ExportOptions) {
     db.read(sql => sql.query<Row>(text, ...params));
 
   const walks = await query<{key: number; startedLocal: string}>(
-    'SELECT key, started_local AS startedLocal FROM walks ORDER BY key',
+    `SELECT key, started_local AS startedLocal FROM walks ORDER BY ${WALK_ORDER}`,
   );
   const skipped: typeof walks = [];
   async function readJson(text: string, key: number) {
@@ -107,7 +105,7 @@ export async function exportRecords(db: Database, options: ExportOptions) {
     if (json) {
       if (lastKey) write(',');
       write(json);
-      lastKey = walk.key;
+      lastKey = Math.max(lastKey, walk.key);
     }
     onProgress?.((index + 1) / walks.length);
   }

@@ -78,6 +78,26 @@ const MIGRATIONS = [
   UPDATE walks SET is_held = 1 WHERE state = 'paused'
     AND iif(json_valid(checkpoint), checkpoint ->> 'interrupted', 0);
   ALTER TABLE visits ADD COLUMN is_sure INTEGER NOT NULL DEFAULT 1;
+
+  CREATE INDEX walks_by_time ON walks (started_at, id);
+  CREATE TABLE walk_days (
+    walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
+    day TEXT NOT NULL,
+    distance_m REAL NOT NULL,
+    active_sec INTEGER NOT NULL,
+    dongs TEXT NOT NULL,
+    PRIMARY KEY (walk, day)
+  ) WITHOUT ROWID;
+  CREATE INDEX days_by_date ON walk_days (day);
+  INSERT INTO walk_days (walk, day, distance_m, active_sec, dongs)
+    SELECT key, date(started_local), distance_m, active_ms / 1000,
+      (SELECT json_group_array(dong) FROM walk_dongs WHERE walk = key)
+    FROM walks WHERE state = 'ended';
+
+  -- With no edition, a walk is recomputed at launch, and so are visits and badges.
+  UPDATE walks SET edition = '' WHERE state = 'ended' AND date(started_local) <>
+    date(started_local, '+' || ((ended_at - started_at) / 1000 + 60) || ' seconds');
+  DELETE FROM settings WHERE name = 'edition';
   `,
 ];
 

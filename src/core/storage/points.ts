@@ -1,5 +1,5 @@
 import type {Place} from '../geo';
-import type {Sql, SqlValue} from './database';
+import type {Sql} from './database';
 
 export type TrackPoint = Place & {
   t: number;
@@ -13,7 +13,6 @@ export type RoutePoint = Place & {segment: number};
 
 /** Coordinates are stored as whole ten-millionths of a degree, about 1 cm. */
 const SCALE = 1e7;
-const ROWS_PER_STATEMENT = 50;
 
 export const SELECT_LON = `lon_e7 / ${SCALE}.0`;
 export const SELECT_LAT = `lat_e7 / ${SCALE}.0`;
@@ -24,40 +23,44 @@ export const asStored = (degrees: number) =>
 
 /** A point replaces one of the same time: that is how a verdict is revised. */
 export async function savePoints(sql: Sql, walk: number, points: TrackPoint[]) {
-  for (let from = 0; from < points.length; from += ROWS_PER_STATEMENT) {
-    const rows = points.slice(from, from + ROWS_PER_STATEMENT);
-    await sql.run(
-      `INSERT OR REPLACE INTO points
-         (walk, t, lat_e7, lon_e7, accuracy_m, accepted, segment, dong)
-       VALUES ${rows.map(() => '(?,?,?,?,?,?,?,?)').join()}`,
-      ...rows.flatMap((point): SqlValue[] => [
-        walk,
-        point.t,
-        Math.round(point.lat * SCALE),
-        Math.round(point.lon * SCALE),
-        point.accuracyM,
-        point.accepted ? 1 : 0,
-        point.segment,
-        point.dongCode,
-      ]),
-    );
-  }
+  if (!points.length) return;
+  // As one JSON value, which crosses to native code much faster than its parts.
+  const rows = points.map(point => [
+    point.t,
+    Math.round(point.lat * SCALE),
+    Math.round(point.lon * SCALE),
+    point.accuracyM,
+    point.accepted ? 1 : 0,
+    point.segment,
+    point.dongCode,
+  ]);
+  await sql.run(
+    `INSERT OR REPLACE INTO points
+       (walk, t, lat_e7, lon_e7, accuracy_m, accepted, segment, dong)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+       value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    walk,
+    JSON.stringify(rows),
+  );
 }
 
-export async function readPoints(
-  sql: Sql,
-  walk: number,
-): Promise<TrackPoint[]> {
-  const rows = await sql.query<
-    Omit<TrackPoint, 'accepted'> & {accepted: 0 | 1}
-  >(
+async function selectPoints(sql: Sql, walk: number, condition: string) {
+  const points = await sql.query<TrackPoint>(
     `SELECT t, ${SELECT_LON} AS lon, ${SELECT_LAT} AS lat, accuracy_m AS accuracyM,
        accepted, segment, dong AS dongCode
-     FROM points WHERE walk = ? ORDER BY t`,
+     FROM points WHERE walk = ? AND ${condition} ORDER BY t`,
     walk,
   );
-  return rows.map(row => ({...row, accepted: row.accepted === 1}));
+  for (const point of points) point.accepted = Boolean(point.accepted);
+  return points;
 }
+
+export const readPoints = (sql: Sql, walk: number) =>
+  selectPoints(sql, walk, 'true');
+
+export const readAccepted = (sql: Sql, walk: number) =>
+  selectPoints(sql, walk, 'accepted');
 
 export function readRoute(
   sql: Sql,
@@ -71,4 +74,15 @@ export function readRoute(
     walkId,
     until,
   );
+}
+
+/** The time of the first point in each span of this length. */
+export async function listPointTimes(sql: Sql, walk: number, spanMs: number) {
+  const rows = await sql.query<{t: number}>(
+    `SELECT min(t) AS t FROM points WHERE walk = ?
+     GROUP BY CAST(t / ? AS INTEGER) ORDER BY t`,
+    walk,
+    spanMs,
+  );
+  return rows.map(({t}) => t);
 }

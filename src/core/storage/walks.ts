@@ -4,9 +4,9 @@ import type {Sql} from './database';
 export const MAX_MEMO_LENGTH = 1000;
 
 export type Walk = {
-  /** Rises with each walk, whatever the phone's clock does. */
   key: number;
   id: string;
+  startedAt: number;
   /** The wall-clock time where and when it began, as `yyyy-MM-ddTHH:mm`. */
   startedLocal: string;
   distanceM: number;
@@ -22,19 +22,26 @@ export const SELECT_ACTIVE_SEC = 'active_ms / 1000';
 /** How far the wall clock was ahead of UTC where the walk began, in milliseconds. */
 export const SELECT_UTC_OFFSET = `(unixepoch(started_local) - started_at / 60000 * 60) * 1000`;
 
-const WALK_COLUMNS = `key, id, started_local AS startedLocal,
+const WALK_COLUMNS = `key, id, started_at AS startedAt, started_local AS startedLocal,
   distance_m AS distanceM, ${SELECT_ACTIVE_SEC} AS activeSec,
   (SELECT count(*) FROM visits WHERE walk = walks.key) AS newDongCount`;
+
+/** The order of walks, which is the same on whichever phone holds them. */
+export const WALK_ORDER = 'started_at, id';
+
+export type WalkCursor = Pick<Walk, 'startedAt' | 'id'>;
 
 /** One page of ended walks, newest first. */
 export function listWalks(
   sql: Sql,
-  {before = Number.MAX_SAFE_INTEGER, limit}: {before?: number; limit: number},
+  {before, limit}: {before?: WalkCursor; limit: number},
 ): Promise<Walk[]> {
   return sql.query(
-    `SELECT ${WALK_COLUMNS} FROM walks WHERE key < ? AND state = 'ended'
-     ORDER BY key DESC LIMIT ?`,
-    before,
+    `SELECT ${WALK_COLUMNS} FROM walks
+     WHERE (${WALK_ORDER}) < (?, ?) AND state = 'ended'
+     ORDER BY started_at DESC, id DESC LIMIT ?`,
+    before?.startedAt ?? Number.MAX_SAFE_INTEGER,
+    before?.id ?? '',
     limit,
   );
 }
@@ -45,6 +52,25 @@ export async function readWalk(sql: Sql, id: string) {
     id,
   );
   return walk ?? null;
+}
+
+/** When an ended walk was, and its totals. */
+export type WalkSpan = {
+  startedAt: number;
+  endedAt: number;
+  utcOffsetMs: number;
+  activeMs: number;
+  distanceM: number;
+};
+
+export async function readWalkSpan(sql: Sql, key: number) {
+  const [span] = await sql.query<WalkSpan>(
+    `SELECT started_at AS startedAt, ended_at AS endedAt, active_ms AS activeMs,
+       ${SELECT_UTC_OFFSET} AS utcOffsetMs, distance_m AS distanceM
+     FROM walks WHERE key = ? AND state = 'ended'`,
+    key,
+  );
+  return span ?? null;
 }
 
 /** Counts code points, so that most emoji count once and none is cut in half. */

@@ -1,6 +1,8 @@
+import {evaluateBadges} from '../../core/progress/badges';
 import {isOwed, markDone} from '../../core/storage/chores';
 import {onFault} from '../../core/storage/faults';
 import {canAppendPoints, salvagePoints} from '../../core/storage/salvage';
+import {inbox} from '../inbox/inbox';
 import {mirror} from '../mirror';
 import {outbox} from '../outbox/outbox';
 import {reserve} from '../reserve';
@@ -25,6 +27,8 @@ export const withRoom = <T>(work: () => Promise<T>) =>
 export async function cleanUp(services: Services) {
   const steps = [
     () => removeStrayPhotos(services),
+    async () => inbox.clear(),
+    () => settleBadges(services),
     async () => outbox.clear(),
     () => withRoom(() => services.db.scrub()),
     () => clearCaches(services),
@@ -38,6 +42,11 @@ export async function ensureRecordable(services: Services) {
   if (await canAppendPoints(services.db)) return;
   await salvagePoints(services.db);
   await cleanUp(services);
+}
+
+export async function settleBadges({db, boundaries}: Services) {
+  if (!(await db.read(sql => isOwed(sql, 'badges')))) return;
+  await db.write(sql => evaluateBadges(sql, boundaries));
 }
 
 async function clearCaches({db, isDemo}: Services) {

@@ -1,7 +1,12 @@
 import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
 import {onFault} from '../../../core/storage/faults';
 import {readRoute} from '../../../core/storage/points';
-import {listWalks, readWalk, saveMemo} from '../../../core/storage/walks';
+import {
+  listWalks,
+  readWalk,
+  saveMemo,
+  type WalkCursor,
+} from '../../../core/storage/walks';
 import {useServices} from '../../contexts/services';
 import {EMPTY_ROUTE, extendRoute} from '../../lib/route';
 import {RECORDS, useRecords, useRefreshRecords} from './useRecords';
@@ -14,8 +19,8 @@ export function useRecentWalks() {
     queryKey: [RECORDS, 'recentWalks'],
     queryFn: ({pageParam: before}) =>
       db.read(sql => listWalks(sql, {before, limit: PAGE_SIZE})),
-    initialPageParam: undefined as number | undefined,
-    getNextPageParam: page => page[PAGE_SIZE - 1]?.key,
+    initialPageParam: undefined as WalkCursor | undefined,
+    getNextPageParam: page => page[PAGE_SIZE - 1],
     select: data => data.pages.flat(),
   });
 }

@@ -1,0 +1,27 @@
+import type {Pause} from '../storage/pauses';
+import type {ExportedWalk} from './walkSchema';
+
+/** An export has no pauses. The time that it leaves out goes to the longest silences. */
+export function inferPauses(walk: ExportedWalk): Pause[] {
+  const {startedAt, endedAt, activeSec, points} = walk;
+  let leftMs = endedAt - startedAt - Math.round(activeSec * 1000);
+  // Less than a second is only what the export rounded off.
+  if (leftMs < 1000) return [];
+
+  const times = points
+    .map(({t}) => t)
+    .filter(t => t > startedAt && t < endedAt);
+  const silences = [startedAt, ...times]
+    .map((from, index) => ({from, to: times[index] ?? endedAt}))
+    .sort((a, b) => b.to - b.from - (a.to - a.from));
+
+  const pauses: Pause[] = [];
+  for (const {from, to} of silences) {
+    if (leftMs <= 0) break;
+    const ms = Math.min(leftMs, to - from);
+    const start = from + Math.floor((to - from - ms) / 2);
+    pauses.push({from: start, to: start + ms});
+    leftMs -= ms;
+  }
+  return pauses;
+}

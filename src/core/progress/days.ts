@@ -1,0 +1,96 @@
+import {metresBetween} from '../geo';
+import type {TrackPoint} from '../storage/points';
+import type {Pause} from '../storage/pauses';
+import type {WalkSpan} from '../storage/walks';
+
+const DAY_MS = 86_400_000;
+
+/** What was walked on one local day. `day` is a calendar date, `yyyy-MM-dd`. */
+export type WalkDay = {
+  day: string;
+  distanceM: number;
+  activeSec: number;
+  dongs: string[];
+};
+
+/**
+ * Shares a walk's figures among the days on which they were walked, by the wall
+ * clock where it began. The days always sum to the walk's totals.
+ */
+export function splitByDay(
+  walk: WalkSpan,
+  pauses: Pause[],
+  route: TrackPoint[],
+): WalkDay[] {
+  const {startedAt, endedAt, utcOffsetMs} = walk;
+  const shares = new Map<
+    number,
+    {metres: number; ms: number; dongs: Set<string>}
+  >();
+  const dayOf = (at: number) =>
+    Math.floor(
+      (Math.min(endedAt, Math.max(startedAt, at)) + utcOffsetMs) / DAY_MS,
+    );
+  function shareOf(day: number) {
+    const share = shares.get(day) ?? {
+      metres: 0,
+      ms: 0,
+      dongs: new Set<string>(),
+    };
+    shares.set(day, share);
+    return share;
+  }
+
+  const first = shareOf(dayOf(startedAt));
+  const isOneDay = dayOf(startedAt) === dayOf(endedAt);
+  route.forEach((point, index) => {
+    const share = isOneDay ? first : shareOf(dayOf(point.t));
+    const before = route[index - 1];
+    if (point.dongCode) share.dongs.add(point.dongCode);
+    if (!isOneDay && before?.segment === point.segment) {
+      share.metres += metresBetween(before, point);
+    }
+  });
+
+  let at = startedAt;
+  for (const {from, to} of [...pauses, {from: endedAt, to: endedAt}]) {
+    while (at < Math.min(from, endedAt)) {
+      const midnight = (dayOf(at) + 1) * DAY_MS - utcOffsetMs;
+      const until = Math.min(from, endedAt, midnight);
+      shareOf(dayOf(at)).ms += until - at;
+      at = until;
+    }
+    at = Math.max(at, to);
+  }
+
+  const days = [...shares].sort(([a], [b]) => a - b);
+  const metres = shareOut(
+    walk.distanceM,
+    days.map(([, share]) => share.metres),
+  );
+  const seconds = shareOut(
+    Math.floor(walk.activeMs / 1000),
+    days.map(([, share]) => share.ms),
+    Math.round,
+  );
+  return days.map(([day, {dongs}], index) => ({
+    day: new Date(day * DAY_MS).toISOString().slice(0, 10),
+    distanceM: metres[index]!,
+    activeSec: seconds[index]!,
+    dongs: [...dongs],
+  }));
+}
+
+/** Splits a total in proportion to weights. With no weight, the first gets it all. */
+function shareOut(total: number, weights: number[], round = (n: number) => n) {
+  const whole = weights.reduce((sum, weight) => sum + weight, 0);
+  let weighed = 0;
+  let given = 0;
+  return weights.map(weight => {
+    weighed += weight;
+    const due = whole ? round(total * (weighed / whole)) : total;
+    const share = due - given;
+    given = due;
+    return share;
+  });
+}
