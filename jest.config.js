@@ -13,6 +13,7 @@ const ES_MODULES = [
   'react-error-boundary',
   'flatbush',
   'flatqueue',
+  'koroman',
   'pbf',
   'polylabel',
   'tinyqueue',

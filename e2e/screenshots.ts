@@ -1,12 +1,16 @@
 import fs from 'node:fs';
 import {test, type App} from './support/app';
-import {mapOn} from './support/map';
+import {visitMapViews} from './support/mapViews';
 import {visitEveryScreen} from './support/screens';
-import {allDongs, CITY_HALL, dongsNearest, visiting} from './support/seeds';
+import {allDongs} from './support/seeds';
 
 // Pictures of every screen, to look at. They land in .cache/screenshots.
 
 const FOLDER = '.cache/screenshots';
+const PHONES = [
+  {width: 390, height: 844},
+  {width: 320, height: 568},
+];
 
 /** What the browser's own text-size setting does. */
 function doubleText() {
@@ -39,25 +43,18 @@ for (const locale of ['en', 'ko']) {
       );
     });
 
-    for (const count of [1, 36, allDongs.length]) {
-      test(`${count} dongs`, async ({app, page}) => {
-        const map = mapOn(page);
-        await app.seed([visiting(dongsNearest(CITY_HALL, count))]);
-        await app.open();
-        await app.tab('title.map');
-        await map.settled();
-        for (const zoom of [12, 10, 7.5]) {
-          await map.jumpTo([CITY_HALL.lon, CITY_HALL.lat], zoom);
-          await map.settled();
-          await shoot(app, `${locale}-maps/${count}-zoom-${zoom}`);
-        }
-        await app.press('map.wholeCountry');
-        await map.settled();
-        await shoot(app, `${locale}-maps/${count}-country`);
-        await app.press('common.share');
-        const card = await app.download('common.save');
-        fs.writeFileSync(`${FOLDER}/${locale}-maps/${count}-card.png`, card);
-      });
+    for (const count of [5, 60, 260, allDongs.length]) {
+      for (const viewport of PHONES) {
+        test(`${count} dongs at ${viewport.width} pt`, async ({app, page}) => {
+          await page.setViewportSize(viewport);
+          const prefix = `${locale}-maps/${count}-${viewport.width}`;
+          await visitMapViews(app, count, name =>
+            shoot(app, `${prefix}-${name}`),
+          );
+          const card = await app.download('common.save');
+          fs.writeFileSync(`${FOLDER}/${prefix}-share-card.png`, card);
+        });
+      }
     }
   });
 }

@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {Map as MapLibre} from 'maplibre-gl';
+import type {Territory} from '../../src/core/boundaries/pack';
 import type {LonLat} from '../../src/core/geo';
 
 type Host = HTMLElement & {renderer: MapLibre};
@@ -15,7 +16,7 @@ export function mapOn(page: Page) {
       return {x: x + left, y: y + top};
     }, place);
 
-  return {
+  const map = {
     host,
     toPage,
     zoom: () => host.evaluate(({renderer}: Host) => renderer.getZoom()),
@@ -43,6 +44,16 @@ export function mapOn(page: Page) {
         [layer, place] as const,
       ),
 
+    /** The names on screen, each with its box on the page. */
+    labels: () =>
+      host.getByTestId('map-label').evaluateAll(all =>
+        all.map(label => {
+          const {left, top, right, bottom} = label.getBoundingClientRect();
+          const text = Array.from(label.children, line => line.textContent);
+          return {text: text.join(' '), left, top, right, bottom};
+        }),
+      ),
+
     /** Moves the camera as a gesture would. */
     jumpTo: (center: LonLat, zoom: number) =>
       host.evaluate(
@@ -56,13 +67,21 @@ export function mapOn(page: Page) {
       await page.mouse.click(x, y);
     },
 
+    async tapName({names: {ko, en}}: Territory) {
+      await map.settled();
+      const {left, top, right, bottom} = (await map.labels()).find(({text}) =>
+        [ko.short, en.short, en.full].some(name => text.startsWith(`${name} `)),
+      )!;
+      await page.mouse.click((left + right) / 2, (top + bottom) / 2);
+    },
+
     /** Waits until the camera has rested and our own sources are drawn. */
     async settled() {
       const isAtRest = () =>
         host.evaluate(async ({renderer}: Host) => {
           for (let check = 0; check < 4; check++) {
             const ours = Object.keys(renderer.getStyle()?.sources ?? {}).filter(
-              id => id !== 'tiles',
+              id => id !== 'streets',
             );
             const isLoaded = ours.every(id => renderer.isSourceLoaded(id));
             if (!ours.length || !isLoaded || renderer.isMoving()) return false;
@@ -73,4 +92,5 @@ export function mapOn(page: Page) {
       await expect.poll(isAtRest).toBe(true);
     },
   };
+  return map;
 }

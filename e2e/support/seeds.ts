@@ -1,10 +1,30 @@
+import type {Dong} from '../../src/core/boundaries/pack';
 import {metresBetween, type Place} from '../../src/core/geo';
-import {placeOf, seededRandom, tour, wander} from '../../tests/support/paths';
+import {
+  fixAt,
+  offset,
+  placeOf,
+  seededRandom,
+  stroll,
+  tour,
+  wander,
+} from '../../tests/support/paths';
 import {boundaries} from './app';
 
 const DAY_MS = 86_400_000;
 
 export const CITY_HALL = {lon: 126.978, lat: 37.5665};
+
+const TRIPS = [
+  {lon: 129.13, lat: 35.16},
+  {lon: 126.53, lat: 33.5},
+  {lon: 128.9, lat: 37.77},
+  {lon: 127.15, lat: 35.81},
+  {lon: 129.22, lat: 35.84},
+  {lon: 127.73, lat: 34.74},
+  {lon: 127.38, lat: 36.35},
+  {lon: 127.73, lat: 37.87},
+];
 
 export const allDongs = Array.from({length: boundaries.dongCount}, (_, area) =>
   boundaries.dong(area),
@@ -21,6 +41,57 @@ export function dongsNearest(place: Place, count: number) {
 /** One walk, a year ago, that visits each of these dongs. */
 export const visiting = (dongs = allDongs) =>
   tour(dongs.map(placeOf), Date.now() - 365 * DAY_MS);
+
+export const districtNamed = (name: string) =>
+  boundaries.districts.find(district => district.name === name)!;
+export const dongNamed = (district: string, name: string) =>
+  boundaries.dongsIn(districtNamed(district)).find(dong => dong.name === name)!;
+
+/** The dongs of someone who lives in Mangwon, ranges out unevenly, and travels a little. */
+export function fromMangwon(count: number): Dong[] {
+  const random = seededRandom(count);
+  const home = placeOf(dongNamed('마포구', '망원1동'));
+  const trips = Array.from({length: Math.floor(count / 29)}, (_, trip) =>
+    dongsNearest(TRIPS[trip % TRIPS.length]!, 4),
+  ).flat();
+  const luck = boundaries.districts.map(() => 0.6 + random());
+  const near = allDongs
+    .filter(dong => dong.district.province.code === '11')
+    .map(dong => ({
+      dong,
+      cost:
+        (metresBetween(home, placeOf(dong)) + 2000) *
+        (dong.district.name === '마포구' ? 0.4 : luck[dong.district.area]!) *
+        (0.7 + random() * 0.6),
+    }))
+    .sort((a, b) => a.cost - b.cost)
+    .map(({dong}) => dong)
+    // One short of Mapo, until the walker is well under way.
+    .filter(dong => count > 100 || dong !== dongNamed('마포구', '도화동'));
+  return [...trips, ...near.slice(0, count - trips.length).reverse()];
+}
+
+/** Each dong on a short walk of its own, ending yesterday. */
+export const oneWalkEach = (dongs: Dong[]) =>
+  dongs.map((dong, index) =>
+    stroll(placeOf(dong), Date.now() - (dongs.length - index) * DAY_MS, 4, {
+      stepM: 5,
+    }),
+  );
+
+/** A walk at 1.3 m/s between two places, which swings from side to side as streets do. */
+export function throughStreets(from: Place, to: Place, startAt: number) {
+  const count = Math.ceil(metresBetween(from, to) / 22);
+  return Array.from({length: count + 1}, (_, step) => {
+    const part = step / count;
+    const swing = 70 * Math.sin(part * Math.PI) * Math.sin(part * 13);
+    const on = {
+      lon: from.lon + (to.lon - from.lon) * part,
+      lat: from.lat + (to.lat - from.lat) * part,
+    };
+    return fixAt(offset(on, swing, swing / 2), startAt + step * 20_000);
+  });
+}
 
 /** A believable season: mostly walks around central Seoul, and some trips. */
 export function season() {

@@ -1,22 +1,29 @@
 import polylabel from 'polylabel';
-import {feature, merge} from 'topojson-client';
+import simplify from 'simplify-js';
+import {merge} from 'topojson-client';
 import {topology} from 'topojson-server';
-import {presimplify, simplify} from 'topojson-simplify';
 import type {MultiPolygon, Topology} from 'topojson-specification';
 import type {Shape} from '../../src/core/boundaries/areas';
-import {UNITS_PER_DEGREE} from '../../src/core/boundaries/format';
-import type {LonLat} from '../../src/core/geo';
+import {
+  degreesPerPoint,
+  MAX_RANK,
+  UNITS_PER_DEGREE,
+} from '../../src/core/boundaries/format';
+import {boxAround, type LonLat} from '../../src/core/geo';
 
 // Everything here is in the pack's integer units.
 
-const METRES_PER_UNIT = 0.1;
+/** How much shorter a degree of longitude is than one of latitude, in Korea. */
+const SQUASH = 0.81;
+/** An islet is left out while it is fewer points across than this. */
+const MIN_ISLET = 1.5;
 
 /** Areas whose rings are lists of shared arcs. */
 export type Mesh = {topology: Topology; areas: MultiPolygon[]};
 
-/** Snaps a shape to the pack's grid and winds it as GeoJSON asks. */
+/** Snaps a shape to the pack's grid, and winds it as GeoJSON asks. */
 export function snapToGrid(shape: Shape): Shape {
-  return shape.map(rings =>
+  const parts = shape.map(rings =>
     rings.map((ring, position) => {
       const snapped = ring.map(([lon, lat]): LonLat => [
         Math.round(lon * UNITS_PER_DEGREE),
@@ -26,6 +33,7 @@ export function snapToGrid(shape: Shape): Shape {
       return signedArea(snapped) > 0 === isOuter ? snapped : snapped.reverse();
     }),
   );
+  return largestFirst(parts);
 }
 
 export function toMesh(shapes: Shape[]): Mesh {
@@ -45,43 +53,64 @@ export function toMesh(shapes: Shape[]): Mesh {
 
 /** Joins the areas of each group into one shape. */
 export function dissolve(mesh: Mesh, groups: number[][]): Shape[] {
-  return groups.map(
-    group =>
+  return groups.map(group =>
+    largestFirst(
       merge(
         mesh.topology,
         group.map(area => mesh.areas[area]!),
       ).coordinates as Shape,
+    ),
   );
 }
 
-/**
- * Drops bends, islets and holes smaller than a square of the given side, in
- * the same way on both sides of each border.
- */
-export function generalise(shapes: Shape[], sideM: number): Shape[] {
-  const minArea = (sideM / METRES_PER_UNIT) ** 2;
-  const mesh = toMesh(shapes);
-  const simple = simplify(
-    presimplify(mesh.topology as Parameters<typeof presimplify>[0]),
-    minArea,
-  );
-  const isVisible = (ring: LonLat[]) => Math.abs(signedArea(ring)) >= minArea;
+export type RankedPoint = {x: number; y: number; rank: number};
 
-  return mesh.areas.map((area, index) => {
-    const kept = (feature(simple, area).geometry.coordinates as Shape)
-      .filter(rings => isVisible(rings[0]!))
-      .map(rings => rings.filter(isVisible));
-    return kept.length ? kept : shapes[index]!;
-  });
+/**
+ * The vertices of an arc that show at `detail`, each with its rank. The ends
+ * always stay, so that neighbours meet at any rank.
+ */
+export function rankArc(arc: LonLat[], detail: number, keepsAll: boolean) {
+  const all = arc.map(([x, y]) => ({
+    x,
+    y: y / SQUASH,
+    rank: keepsAll ? 0 : -1,
+  }));
+  let kept = all;
+  for (let rank = 0; rank <= MAX_RANK; rank++) {
+    kept = simplify(
+      kept,
+      unitsPerPoint(detail - rank / 2) / 2,
+      true,
+    ) as RankedPoint[];
+    for (const point of kept) point.rank = rank;
+  }
+  return arc
+    .map(([x, y], index): RankedPoint => ({x, y, rank: all[index]!.rank}))
+    .filter(({rank}) => rank >= 0);
+}
+
+/** The least whole zoom at which a lesser part of a shape is worth drawing. */
+export function shownFrom(part: LonLat[][]): number {
+  const side = Math.sqrt(Math.max(1, sizeOf(part)));
+  const zoom = Math.log2((MIN_ISLET * unitsPerPoint(0)) / side);
+  return Math.min(16, Math.max(0, Math.round(zoom)));
 }
 
 /** The point of the shape's largest part that is farthest from its edge. */
-export function innerPoint(shape: Shape): LonLat {
-  const size = (rings: LonLat[][]) => Math.abs(signedArea(rings[0]!));
-  const largest = shape.reduce((a, b) => (size(b) > size(a) ? b : a));
-  const [x, y] = polylabel(largest, Math.sqrt(size(largest)) / 50);
+export function innerPoint([largest]: Shape): LonLat {
+  const [west, south, east, north] = boxAround(largest![0]!);
+  const [x, y] = polylabel(largest!, (east - west + north - south) / 200);
   return [Math.round(x), Math.round(y)];
 }
+
+/** Zero for a line, and for an even bow-tie, whose halves cancel out. */
+export const sizeOf = (part: LonLat[][]) => Math.abs(signedArea(part[0]!));
+
+const largestFirst = (shape: Shape) =>
+  shape.sort((a, b) => sizeOf(b) - sizeOf(a));
+
+const unitsPerPoint = (zoom: number) =>
+  degreesPerPoint(zoom) * UNITS_PER_DEGREE;
 
 function signedArea(ring: LonLat[]): number {
   const [x, y] = ring[0]!;

@@ -11,7 +11,7 @@ import {gps} from '../fakes/location';
 import {disk} from '../fakes/sqlite';
 import {stroll, tour} from '../support/paths';
 import {T0} from '../support/records';
-import {cell, cells, codeOf} from '../support/standIn';
+import {cell, cells, codeOf, nameOf} from '../support/standIn';
 import {
   becomeAndroid,
   count,
@@ -54,7 +54,7 @@ describe('a walk', () => {
     expect(screen.getByText('0.60 km')).toBeOnTheScreen();
 
     await press(/0.60 km · 0:06:40/);
-    expect(screen.getByText('가상2동')).toBeOnTheScreen();
+    expect(screen.getByText(nameOf(2), {exact: false})).toBeOnTheScreen();
     await press('Back');
     await openTab('Stats');
     await press('Month', 'radio');

@@ -15,7 +15,7 @@ export const cell = (n: number): Place => ({
 export const codeOf = (n: number) => String(9_000_000_000 + n);
 
 /** The cell's name on an English screen. */
-export const nameOf = (n: number) => `가상${n}동`;
+export const nameOf = (n: number) => `Gasang ${n}-dong`;
 
 export const cells = (first: number, count: number) =>
   Array.from({length: count}, (_, index) => cell(first + index));

@@ -1,12 +1,25 @@
 import Flatbush from 'flatbush';
 import type {PbfReader} from 'pbf';
 import type {Box, LonLat} from '../geo';
-import {readList, readTable, UNITS_PER_DEGREE} from './format';
+import {
+  FULL_DETAIL,
+  gridStep,
+  MAX_RANK,
+  RANK_BITS,
+  readList,
+  readTable,
+  UNITS_PER_DEGREE,
+} from './format';
 
-/** MultiPolygon coordinates. */
+/** MultiPolygon coordinates, with the largest part first. */
 export type Shape = LonLat[][][];
 
-type Arc = {isMajor: boolean; points: LonLat[]};
+/** Areas at one detail. Each arc is decoded once, and shared by both its sides. */
+export type Sheet = {
+  shape(area: number): Shape;
+  /** Those of the areas' edges that are borders of the level above. */
+  borders(areas: number[]): LonLat[][];
+};
 
 /** One level of the country's subdivision. Areas are numbered from 0. */
 export type Areas = {
@@ -14,64 +27,95 @@ export type Areas = {
   /** The areas whose bounding box meets the given one. */
   search(box: Box): number[];
   box(area: number): Box;
+  /** With all the detail that the pack holds. */
   shape(area: number): Shape;
-  /** Several shapes, and those of their edges that are borders of the level above. */
-  outline(areas: number[]): {shapes: Shape[]; majorBorders: LonLat[][]};
+  /** Without the bends, islets and digits that would not show at this zoom. */
+  sheet(detail: number): Sheet;
 };
 
+type Arc = {isMajor: boolean; points: LonLat[]};
+
 /**
- * Neighbours share the arcs between them, so they meet exactly. A ring is a
- * list of arc numbers, in which `~n` is arc `n` backwards.
+ * Neighbours share the arcs between them, so they meet exactly at any detail. A
+ * ring is a list of arc numbers, in which `~n` is arc `n` backwards.
  */
 export function readAreas(reader: PbfReader): Areas {
   // A copy, because the index needs aligned memory.
   const index = Flatbush.from(new Uint8Array(reader.readBytes()).buffer);
   const areas = readTable(reader);
-  const arcs = readTable(reader);
+  // The same arcs, coarsest first, so that a far view steps over few vertices.
+  const arcTables = readList(reader, () => ({
+    detail: reader.readFloat(),
+    ...readTable(reader),
+  }));
 
   function readBox(area: number): Box {
     areas.seek(area);
-    const edge = () => reader.readSVarint() / UNITS_PER_DEGREE;
-    return [edge(), edge(), edge(), edge()];
+    return [
+      reader.readSVarint() / UNITS_PER_DEGREE,
+      reader.readSVarint() / UNITS_PER_DEGREE,
+      reader.readSVarint() / UNITS_PER_DEGREE,
+      reader.readSVarint() / UNITS_PER_DEGREE,
+    ];
   }
 
-  function readArc(arc: number): Arc {
-    const isMajor = arcs.seek(arc).readBoolean();
-    const points: LonLat[] = [];
-    let x = 0;
-    let y = 0;
-    for (let i = 0, length = reader.readVarint(); i < length; i++) {
-      // readSVarint, less the call that an interpreter pays for at each vertex.
-      const dx = reader.readVarint();
-      const dy = reader.readVarint();
-      x += (dx >>> 1) ^ -(dx & 1);
-      y += (dy >>> 1) ^ -(dy & 1);
-      points[i] = [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
-    }
-    return {isMajor, points};
-  }
+  function sheet(detail: number): Sheet {
+    const arcs =
+      arcTables.find(table => table.detail >= detail) ?? arcTables.at(-1)!;
+    const minRank = Math.min(MAX_RANK, (arcs.detail - detail) * 2);
+    const unitsPerDegree = UNITS_PER_DEGREE / gridStep(arcs.detail);
+    const coarsening = Math.max(1, gridStep(detail) / gridStep(arcs.detail));
+    const decoded = new Map<number, Arc>();
+    const majorArcs = new Map<number, LonLat[][]>();
 
-  /** Arcs are decoded once into `decoded`, and their points shared by both sides. */
-  function readShape(area: number, decoded = new Map<number, Arc>()): Shape {
-    function joinArcs(references: number[]): LonLat[] {
-      const ring: LonLat[] = [];
-      for (const reference of references) {
-        const number = reference < 0 ? ~reference : reference;
-        let arc = decoded.get(number);
-        if (!arc) decoded.set(number, (arc = readArc(number)));
-        // Each arc starts where the one before it ended.
-        ring.pop();
-        ring.push(
-          ...(reference < 0 ? arc.points.slice().reverse() : arc.points),
-        );
+    function shape(area: number): Shape {
+      readBox(area);
+      const parts: Shape = [];
+      const major: LonLat[][] = [];
+
+      function readRing() {
+        let ring: LonLat[] = [];
+        for (let left = reader.readVarint(); left > 0; left--) {
+          const reference = reader.readSVarint();
+          const number = reference < 0 ? ~reference : reference;
+          let arc = decoded.get(number);
+          if (!arc) {
+            const {pos} = reader;
+            arc = readArc(
+              arcs.seek(number),
+              minRank,
+              unitsPerDegree,
+              coarsening,
+            );
+            decoded.set(number, arc);
+            reader.pos = pos;
+          }
+          if (arc.isMajor) major.push(arc.points);
+          // Each arc starts where the one before it ended.
+          ring.pop();
+          ring = ring.concat(
+            reference < 0 ? arc.points.slice().reverse() : arc.points,
+          );
+        }
+        return ring;
       }
-      return ring;
+
+      for (let left = reader.readVarint(); left > 0; left--) {
+        const shownFrom = reader.readVarint();
+        if (shownFrom > detail) break;
+        const rings = readList(reader, readRing);
+        if (isRing(rings[0]!)) parts.push(rings.filter(isRing));
+      }
+      majorArcs.set(area, major);
+      return parts;
     }
-    readBox(area);
-    const readRing = () => readList(reader, () => reader.readSVarint());
-    return readList(reader, () => readList(reader, readRing)).map(rings =>
-      rings.map(joinArcs),
-    );
+
+    function borders(chosen: number[]) {
+      for (const area of chosen) if (!majorArcs.has(area)) shape(area);
+      return [...new Set(chosen.flatMap(area => majorArcs.get(area)!))];
+    }
+
+    return {shape, borders};
   }
 
   return {
@@ -86,12 +130,54 @@ export function readAreas(reader: PbfReader): Areas {
         box[3] * UNITS_PER_DEGREE,
       ),
     box: readBox,
-    shape: area => readShape(area),
-    outline(chosen) {
-      const decoded = new Map<number, Arc>();
-      const shapes = chosen.map(area => readShape(area, decoded));
-      const major = [...decoded.values()].filter(arc => arc.isMajor);
-      return {shapes, majorBorders: major.map(arc => arc.points)};
-    },
+    shape: area => sheet(FULL_DETAIL).shape(area),
+    sheet,
   };
+}
+
+const isRing = (ring: LonLat[]) => ring.length > 3;
+
+/**
+ * The map spends most of its time here, under an interpreter, so the varints
+ * are read in line. `coarsening` rounds the table's units to fewer digits.
+ */
+function readArc(
+  reader: PbfReader,
+  minRank: number,
+  unitsPerDegree: number,
+  coarsening: number,
+): Arc {
+  const isMajor = reader.readBoolean();
+  const stepsPerDegree = unitsPerDegree / coarsening;
+  const points: LonLat[] = [];
+  let x = reader.readSVarint();
+  let y = reader.readSVarint();
+  let left = reader.readVarint();
+  const {buf} = reader;
+  for (let {pos} = reader, kept = 0; left > 0; left--) {
+    let byte = buf[pos++]!;
+    const rank = byte & MAX_RANK;
+    let dx = (byte & 0x7f) >> RANK_BITS;
+    for (let shift = 7 - RANK_BITS; byte > 0x7f; shift += 7) {
+      byte = buf[pos++]!;
+      dx |= (byte & 0x7f) << shift;
+    }
+    byte = buf[pos++]!;
+    let dy = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = buf[pos++]!;
+      dy |= (byte & 0x7f) << shift;
+    }
+    x += (dx >> 1) ^ -(dx & 1);
+    y += (dy >> 1) ^ -(dy & 1);
+    if (rank < minRank) continue;
+    points[kept++] =
+      coarsening === 1
+        ? [x / stepsPerDegree, y / stepsPerDegree]
+        : [
+            ((x / coarsening + 0.5) | 0) / stepsPerDegree,
+            ((y / coarsening + 0.5) | 0) / stepsPerDegree,
+          ];
+  }
+  return {isMajor, points};
 }

@@ -1,12 +1,33 @@
 import type {PbfReader} from 'pbf';
+import type {Box} from '../geo';
 
 // What the pack's writer (scripts/boundaries) and its readers agree on.
 // docs/boundaries.md describes the layout.
 
-export const PACK_SIGNATURE = 'dong-pack/1';
+export const PACK_SIGNATURE = 'dong-pack/2';
 
 /** Coordinates are whole millionths of a degree, about 0.1 m. */
 export const UNITS_PER_DEGREE = 1e6;
+
+/**
+ * A shape's detail is a map zoom: it has no bend under half a point at that
+ * zoom. A vertex's rank is how many half zooms it outlives its table's detail.
+ */
+export const FULL_DETAIL = 18;
+export const RANK_BITS = 4;
+export const MAX_RANK = 2 ** RANK_BITS - 1;
+
+/** The land abroad is cut off at this box. */
+export const SURROUNDINGS: Box = [110, 26, 146, 50];
+
+/** Degrees of longitude to a point of the screen. */
+export const degreesPerPoint = (zoom: number) => 360 / 512 / 2 ** zoom;
+
+/** The roundest step, in the pack's units, that is under half a point at a detail. */
+export function gridStep(detail: number) {
+  const halfPoint = (degreesPerPoint(detail) / 2) * UNITS_PER_DEGREE;
+  return 10 ** Math.max(0, Math.floor(Math.log10(halfPoint)));
+}
 
 /** Moves the pack's reader to a record and returns it. */
 export type Table = {length: number; seek(index: number): PbfReader};

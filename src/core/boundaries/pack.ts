@@ -4,22 +4,39 @@ import {readAreas, type Areas} from './areas';
 import {PACK_SIGNATURE, readList, readTable, UNITS_PER_DEGREE} from './format';
 import {createLookup} from './lookup';
 
-type Division = {
+export type Language = 'ko' | 'en';
+/** The short one is for a crowded map: 충북, Mapo. */
+export type Names = Record<Language, {full: string; short: string}>;
+
+type Named = {
   /** Its number in the matching level of `Boundaries.areas`. */
   area: number;
   code: string;
+  /** In Hangul. */
   name: string;
-  /** A point well inside it, which a true centroid is not always. */
+  names: Names;
+  /** A point well inside its largest part, which a true centroid is not always. */
   centre: LonLat;
 };
 
 /** A sido: a province or metropolitan city. */
-export type Province = Division & {dongCount: number};
+export type Province = Named & {level: 'province'; dongCount: number};
 /** A sigungu: a city, county or district. */
-export type District = Division & {dongCount: number; province: Province};
-export type Dong = Division & {district: District};
+export type District = Named & {
+  level: 'district';
+  dongCount: number;
+  province: Province;
+};
+export type Dong = Named & {
+  level: 'dong';
+  district: District;
+  /** From its centre to the nearest other dong's. */
+  spacingM: number;
+};
 
-export type Level = 'dong' | 'district' | 'province';
+/** What a walker sets out to finish. */
+export type Territory = Province | District;
+export type Division = Territory | Dong;
 
 export type Boundaries = {
   /** The edition's date, as shown to people. */
@@ -31,9 +48,12 @@ export type Boundaries = {
   provinces: Province[];
   districts: District[];
   /** Dongs are at the source's full detail; the other two are simplified. */
-  areas: Record<Level, Areas>;
+  areas: Record<Division['level'], Areas>;
+  /** A rough outline of the countries around. */
+  abroad: Areas;
   dong(area: number): Dong;
   dongByCode(code: string): Dong | undefined;
+  dongsIn(district: District): Dong[];
   dongAt(lon: number, lat: number): Dong | null;
   /** True on Korean land and on the water within about 10 km of it. */
   isNearKorea(lon: number, lat: number): boolean;
@@ -51,53 +71,59 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
   const edition = reader.readString();
   const isStandIn = reader.readBoolean();
 
-  const readCentre = (): LonLat => [
-    reader.readSVarint() / UNITS_PER_DEGREE,
-    reader.readSVarint() / UNITS_PER_DEGREE,
-  ];
-  const readDivision = (area: number): Division => ({
-    area,
-    code: reader.readString(),
-    centre: readCentre(),
-    name: reader.readString(),
-  });
+  /** The map needs thousands of these at once, but the names of only a few. */
+  class Packed implements Named {
+    readonly code = String(reader.readVarint());
+    readonly centre: LonLat = [
+      reader.readSVarint() / UNITS_PER_DEGREE,
+      reader.readSVarint() / UNITS_PER_DEGREE,
+    ];
+    private readonly namesNumber = reader.readVarint();
 
-  const provinces = readList(reader, area =>
-    Object.assign(readDivision(area), {dongCount: reader.readVarint()}),
-  );
-  const districts = readList(reader, area =>
-    Object.assign(readDivision(area), {
-      dongCount: reader.readVarint(),
-      province: provinces[reader.readVarint()]!,
-    }),
-  );
+    constructor(readonly area: number) {}
+    get name() {
+      return nameTable.seek(this.namesNumber).readString();
+    }
+    get names() {
+      nameTable.seek(this.namesNumber);
+      const read = () => ({
+        full: reader.readString(),
+        short: reader.readString(),
+      });
+      return {ko: read(), en: read()};
+    }
+  }
+  class PackedProvince extends Packed implements Province {
+    readonly level = 'province';
+    readonly dongCount = reader.readVarint();
+  }
+  class PackedDistrict extends Packed implements District {
+    readonly level = 'district';
+    readonly dongCount = reader.readVarint();
+    readonly province = provinces[reader.readVarint()]!;
+  }
+  class PackedDong extends Packed implements Dong {
+    readonly level = 'dong';
+    readonly spacingM = reader.readVarint();
+    readonly district = districts[reader.readVarint()]!;
+  }
+
+  const nameTable = readTable(reader);
+  const provinces = readList(reader, area => new PackedProvince(area));
+  const districts = readList(reader, area => new PackedDistrict(area));
   const dongTable = readTable(reader);
   const areas = {
     dong: readAreas(reader),
     district: readAreas(reader),
     province: readAreas(reader),
   };
+  const abroad = readAreas(reader);
 
-  /** The map needs thousands of dongs at once, but the names of only a few. */
-  class PackedDong implements Dong {
-    readonly code: string;
-    readonly centre: LonLat;
-    readonly district: District;
-    private readonly nameAt: number;
-
-    constructor(readonly area: number) {
-      this.code = String(dongTable.seek(area).readVarint());
-      this.centre = readCentre();
-      this.district = districts[reader.readVarint()]!;
-      this.nameAt = reader.pos;
-    }
-    get name() {
-      reader.pos = this.nameAt;
-      return reader.readString();
-    }
-  }
   const dongs = new Array<Dong | undefined>(dongTable.length);
-  const dong = (area: number) => (dongs[area] ??= new PackedDong(area));
+  function dong(area: number) {
+    if (!dongs[area]) dongTable.seek(area);
+    return (dongs[area] ??= new PackedDong(area));
+  }
 
   let dongsByCode: Map<string, Dong> | undefined;
   function indexCodes() {
@@ -119,8 +145,15 @@ export function openBoundaries(bytes: Uint8Array): Boundaries {
     provinces,
     districts,
     areas,
+    abroad,
     dong,
     dongByCode: code => (dongsByCode ??= indexCodes()).get(code),
+    dongsIn: district =>
+      areas.dong
+        .search(areas.district.box(district.area))
+        .sort((a, b) => a - b)
+        .map(dong)
+        .filter(each => each.district === district),
     dongAt(lon, lat) {
       const area = areaAt(lon, lat);
       return area < 0 ? null : dong(area);

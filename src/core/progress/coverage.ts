@@ -1,10 +1,13 @@
-import type {Boundaries, District, Dong, Province} from '../boundaries/pack';
+import type {Boundaries, Dong, Territory} from '../boundaries/pack';
 
 /** The visited dongs, and how many of them each district and province holds. */
 export type Coverage = {
   dongs: ReadonlySet<Dong>;
   percent: number;
-  countIn: (place: District | Province) => number;
+  countIn: (territory: Territory) => number;
+  isFinished: (territory: Territory) => boolean;
+  /** Unwalked, in a district that is over half done. */
+  isGap: (dong: Dong) => boolean;
 };
 
 export function toCoverage(boundaries: Boundaries, codes: string[]): Coverage {
@@ -18,10 +21,14 @@ export function toCoverage(boundaries: Boundaries, codes: string[]): Coverage {
     byDistrict[dong.district.area]!++;
     byProvince[dong.district.province.area]!++;
   }
+  const countIn = ({level, area}: Territory) =>
+    (level === 'district' ? byDistrict : byProvince)[area]!;
   return {
     dongs,
     percent: (dongs.size / boundaries.dongCount) * 100,
-    countIn: place =>
-      ('province' in place ? byDistrict : byProvince)[place.area]!,
+    countIn,
+    isFinished: territory => countIn(territory) === territory.dongCount,
+    isGap: dong =>
+      !dongs.has(dong) && countIn(dong.district) * 2 > dong.district.dongCount,
   };
 }

@@ -1,22 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import type {District, Dong} from '../../core/boundaries/pack';
+import type {Dong} from '../../core/boundaries/pack';
+import {useNames} from '../hooks/useNames';
 import {Text} from './Text';
-
-/** A province's only district, as in Sejong, is a placeholder and goes unnamed. */
-export function districtName(district: District): string {
-  const {province} = district;
-  return province.dongCount === district.dongCount
-    ? province.name
-    : `${province.name} ${district.name}`;
-}
 
 /** Many dongs share a name, so the district stands beside it. */
 export function DongName({dong}: {dong: Dong}) {
+  const {nameOf, hangulOf, addressOf} = useNames();
   return (
     <View accessible style={styles.name}>
-      <Text variant="title">{dong.name}</Text>
-      <Text variant="detail" style={styles.district}>
-        {districtName(dong.district)}
+      <Text variant="title" style={styles.part}>
+        {nameOf(dong)}
+      </Text>
+      <Text variant="detail" style={styles.part}>
+        {[hangulOf(dong), addressOf(dong.district)].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );
@@ -29,5 +25,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
   },
-  district: {flexShrink: 1},
+  part: {flexShrink: 1},
 });

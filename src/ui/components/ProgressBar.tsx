@@ -3,9 +3,19 @@ import {colors} from '../lib/theme';
 
 const HEIGHT = 8;
 
-/** Without a label it is decoration, for a figure that stands beside it. */
-export function ProgressBar(props: {percent: number; label?: string}) {
-  const {percent, label} = props;
+type Props = {
+  percent: number;
+  /** What lies beyond this is shown as new. */
+  percentBefore?: number;
+  /** Without one it is decoration, for a figure that stands beside it. */
+  label?: string;
+};
+
+export function ProgressBar({percent, percentBefore = percent, label}: Props) {
+  const bar = (length: number, backgroundColor: string) =>
+    length > 0 && (
+      <View style={[styles.fill, {width: `${length}%`, backgroundColor}]} />
+    );
   return (
     <View
       role="progressbar"
@@ -16,7 +26,8 @@ export function ProgressBar(props: {percent: number; label?: string}) {
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      {percent > 0 && <View style={[styles.fill, {width: `${percent}%`}]} />}
+      {percent > percentBefore && bar(percent, colors.fresh)}
+      {bar(percentBefore, colors.accent)}
     </View>
   );
 }
@@ -28,9 +39,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.hairline,
   },
   fill: {
+    position: 'absolute',
     height: HEIGHT,
     minWidth: HEIGHT,
     borderRadius: HEIGHT / 2,
-    backgroundColor: colors.accent,
   },
 });

@@ -22,6 +22,22 @@ export const colors = {
   coast: '#B5ABA4',
 };
 
+export const mapColors = {
+  abroad: '#ECEAE6',
+  park: '#E5EEDB',
+  road: '#E9E3DA',
+  path: '#D3CABB',
+  station: '#3F6785',
+  border: '#94878F',
+  unwalked: '#86707E',
+  districtBorder: '#4A3D46',
+  walked: '#BE2483',
+  finished: '#7A1453',
+  hollow: '#BBA9B4',
+  leader: '#939CA4',
+  next: '#B86E00',
+};
+
 export const fonts = {regular: 'Pretendard-Regular', bold: 'Pretendard-Bold'};
 
 export const MARGIN = 20;

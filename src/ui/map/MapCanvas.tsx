@@ -12,6 +12,7 @@ import {
   memo,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ComponentProps,
@@ -22,23 +23,24 @@ import type {LonLat} from '../../core/geo';
 import {prepareMapbox} from '../../device/mapbox';
 import {MAX_ZOOM, MIN_ZOOM, type Camera} from './camera';
 import type {CanvasProps} from './canvas';
+import {MapLabel} from './labels/MapLabel';
 import {
-  BASE_STYLE,
-  layerAbove,
   SOURCE_IDS,
   SOURCE_LAYERS,
   SOURCE_OPTIONS,
   type Layer,
   type SourceId,
-} from './layers';
-import {MapLabel} from './MapLabel';
-
-const STYLE_JSON = JSON.stringify(BASE_STYLE);
+} from './style/layers';
+import {baseStyle, endOfTier} from './style/style';
 
 export function MapCanvas(props: CanvasProps) {
   const {ref, sources, labels, isInteractive, onCameraChange, onPress} = props;
   const {showBoundary} = useErrorBoundary();
   const [isPrepared, setIsPrepared] = useState(false);
+  const styleJson = useMemo(
+    () => JSON.stringify(baseStyle(props.language)),
+    [props.language],
+  );
 
   useEffect(() => {
     prepareMapbox().then(() => setIsPrepared(true), showBoundary);
@@ -49,7 +51,7 @@ export function MapCanvas(props: CanvasProps) {
     <MapView
       testID="map"
       style={styles.map}
-      styleJSON={STYLE_JSON}
+      styleJSON={styleJson}
       projection="mercator"
       // A texture view stays in step with screen transitions and rounded corners.
       surfaceView={false}
@@ -71,9 +73,14 @@ export function MapCanvas(props: CanvasProps) {
       {SOURCE_IDS.map(id => (
         <Source key={id} id={id} data={sources[id]} />
       ))}
-      {labels.map(({key, at, text, isStrong}) => (
-        <MarkerView key={key} coordinate={at} allowOverlap pointerEvents="none">
-          <MapLabel text={text} isStrong={isStrong} />
+      {labels.map(label => (
+        <MarkerView
+          key={label.key}
+          coordinate={label.at}
+          allowOverlap
+          pointerEvents="none"
+        >
+          <MapLabel {...label.face} />
         </MarkerView>
       ))}
     </MapView>
@@ -148,9 +155,7 @@ function toElement(layer: Layer) {
       key={layer.id}
       id={layer.id}
       filter={layer.filter as ComponentProps<typeof FillLayer>['filter']}
-      minZoomLevel={layer.minzoom}
-      maxZoomLevel={layer.maxzoom}
-      belowLayerID={layerAbove(layer)}
+      belowLayerID={endOfTier(layer.tier)}
       style={Object.fromEntries(style)}
     />
   );

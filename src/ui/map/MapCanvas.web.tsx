@@ -6,8 +6,7 @@ import {
   Map as MapLibre,
   Marker,
   type GeoJSONSource,
-  type LayerSpecification,
-  type StyleSpecification,
+  type IControl,
 } from 'maplibre-gl';
 import {
   useEffect,
@@ -18,46 +17,24 @@ import {
 } from 'react';
 import {createPortal} from 'react-dom';
 import {useIntl} from 'react-intl';
+import {fonts} from '../lib/theme';
 import {MAX_ZOOM, MIN_ZOOM} from './camera';
 import type {CanvasProps} from './canvas';
-import type {Label} from './labels';
-import {
-  BASE_STYLE,
-  SOURCE_IDS,
-  SOURCE_LAYERS,
-  SOURCE_OPTIONS,
-  TILE_LAYER,
-  type Layer,
-  type SourceId,
-} from './layers';
-import {MapLabel} from './MapLabel';
+import type {Label} from './labels/label';
+import {MapLabel} from './labels/MapLabel';
+import {SOURCE_IDS, type SourceId} from './style/layers';
+import {BASE_SOURCE, fullStyle} from './style/style';
 
-const ATTRIBUTION =
-  '<a href="https://www.mapbox.com/about/maps" target="_blank">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright" target="_blank">© OpenStreetMap</a>';
-
-function fullStyle(): StyleSpecification {
-  const [water, ...tiles] = BASE_STYLE.layers;
-  const layers = SOURCE_IDS.flatMap(source =>
-    SOURCE_LAYERS[source].map((layer: Layer) => ({...layer, source})),
-  );
-  const empty = {
-    type: 'geojson',
-    data: {type: 'FeatureCollection', features: []},
-    ...SOURCE_OPTIONS,
-  };
-  return {
-    ...BASE_STYLE,
-    sources: {
-      ...BASE_STYLE.sources,
-      ...Object.fromEntries(SOURCE_IDS.map(id => [id, empty])),
-    },
-    layers: [
-      water,
-      ...layers.filter(layer => layer.isUnderTiles),
-      ...tiles,
-      ...layers.filter(layer => !layer.isUnderTiles),
-    ] as LayerSpecification[],
-  } as StyleSpecification;
+/** Mapbox's own SDK draws this on a phone. Its tiles must not be shown without it. */
+function mapboxLogo(): IControl {
+  const link = document.createElement('a');
+  link.className = 'maplibregl-ctrl';
+  link.href = 'https://www.mapbox.com/';
+  link.target = '_blank';
+  link.innerHTML =
+    '<img src="/mapbox-logo.svg" alt="Mapbox" width="72" style="display: block">';
+  link.style.margin = '0 0 2px 6px';
+  return {onAdd: () => link, onRemove: () => link.remove()};
 }
 
 export function MapCanvas(props: CanvasProps) {
@@ -78,7 +55,8 @@ export function MapCanvas(props: CanvasProps) {
     () =>
       new MapLibre({
         container: container.current!,
-        style: fullStyle(),
+        style: fullStyle(props.language),
+        localIdeographFontFamily: fonts.regular,
         center: props.startCamera.centre,
         zoom: props.startCamera.zoom,
         minZoom: MIN_ZOOM,
@@ -105,19 +83,15 @@ export function MapCanvas(props: CanvasProps) {
     map.on('click', event => press(event.lngLat.wrap().toArray()));
     map.on('error', event => {
       // Tiles may fail: the bundled land is beneath them.
-      if (!('sourceId' in event && event.sourceId === TILE_LAYER)) {
+      if (!('sourceId' in event && event.sourceId === BASE_SOURCE)) {
         console.error(event.error);
       }
     });
     const firstTile = map.on('sourcedata', event => {
-      if (event.sourceId !== TILE_LAYER || !event.tile) return;
+      if (event.sourceId !== BASE_SOURCE || !event.tile) return;
       firstTile.unsubscribe();
-      map.addControl(
-        new AttributionControl({
-          compact: false,
-          customAttribution: ATTRIBUTION,
-        }),
-      );
+      map.addControl(mapboxLogo(), 'bottom-left');
+      map.addControl(new AttributionControl({compact: false}));
     });
     renderer.current = map;
     // The browser tests ask the renderer what it has drawn.
@@ -135,7 +109,7 @@ export function MapCanvas(props: CanvasProps) {
   );
 
   return (
-    <div ref={container} data-testid="map" style={{flex: 1}}>
+    <div ref={container} data-testid="map" style={{flex: 1, fontSize: 9}}>
       {styledMap && (
         <>
           {SOURCE_IDS.map(id => (
@@ -173,8 +147,5 @@ function Pin({map, label}: {map: MapLibre; label: Label}) {
     return () => void marker.remove();
   }, [map, element, lon, lat]);
 
-  return createPortal(
-    <MapLabel text={label.text} isStrong={label.isStrong} />,
-    element,
-  );
+  return createPortal(<MapLabel {...label.face} />, element);
 }

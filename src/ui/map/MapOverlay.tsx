@@ -11,20 +11,26 @@ type Props = {
   /** Reports how far it reaches in from its edge. */
   onMeasure?: (inset: number) => void;
   children: ReactNode;
+  /** Stands after the controls for a moment, and does not move the map. */
+  passing?: ReactNode;
 };
 
 /** Controls that float over a map, and let touches through between them. */
-export function MapOverlay({edge, onMeasure, children}: Props) {
+export function MapOverlay({edge, onMeasure, children, passing}: Props) {
   const {top} = useSafeAreaInsets();
   const offset = edge === 'top' ? top + GAP : ATTRIBUTION_HEIGHT;
   return (
-    <View
-      style={[styles.overlay, {[edge]: offset}]}
-      onLayout={({nativeEvent: {layout}}) => {
-        if (layout.height) onMeasure?.(offset + layout.height);
-      }}
-    >
-      {children}
+    <View style={[styles.overlay, styles.stack, {[edge]: offset}]}>
+      <View
+        testID="map-controls"
+        style={styles.stack}
+        onLayout={({nativeEvent: {layout}}) => {
+          if (layout.height) onMeasure?.(offset + layout.height);
+        }}
+      >
+        {children}
+      </View>
+      {passing}
     </View>
   );
 }
@@ -39,9 +45,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: GAP,
     right: GAP,
-    gap: GAP,
-    pointerEvents: 'box-none',
   },
+  stack: {gap: GAP, pointerEvents: 'box-none'},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

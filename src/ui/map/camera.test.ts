@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {boxContains} from '../../core/geo';
 import {frame, toScreen, viewBox} from './camera';
-import {coverView, NO_REGIONS} from './regions';
+import {coverView, detailOf, NO_REGIONS} from './regions';
 
 const KOREA = [124.61, 33.11, 131.87, 38.62];
 const PHONE = {width: 390, height: 780};
@@ -50,20 +50,40 @@ test('a box past the antimeridian is centred on a real longitude', () => {
   expect(centre[0]).toBeCloseTo(-179.8);
 });
 
-test('the shapes held always cover what is drawn, or about to be', () => {
+test('a reveal slides the map only as far as it must', () => {
+  const from = {centre: [127, 37.5], zoom: 12};
+  const insets = {top: 80, bottom: 300};
+  const after = (south, north, at) =>
+    frame(
+      {reveal: {box: [126.99, south, 127.01, north], at: [127, at]}},
+      PHONE,
+      insets,
+      from,
+    );
+  const yOf = (lat, camera) => toScreen([127, lat], camera, PHONE).y;
+
+  expect(after(37.5, 37.51, 37.505).centre[1]).toBeCloseTo(37.5, 9);
+  expect(yOf(37.46, after(37.46, 37.47, 37.465))).toBeCloseTo(780 - 300 - 12);
+  expect(yOf(37.56, after(37.55, 37.56, 37.555))).toBeCloseTo(80 + 12);
+  // Too tall to fit, so the tapped point stands for it.
+  expect(yOf(37.46, after(37.3, 37.6, 37.46))).toBeCloseTo(780 - 300 - 12 - 48);
+});
+
+test('the shapes held always cover what is drawn, at the detail of its zoom', () => {
   const camera = fc.record({
     centre: fc.tuple(between(126.9, 127.1), between(37.4, 37.6)),
-    zoom: between(10, 18),
+    zoom: between(6.5, 18),
   });
   fc.assert(
     fc.property(fc.array(camera), cameras => {
       let regions = NO_REGIONS;
       for (const next of cameras) {
         regions = coverView(regions, next, PHONE);
-        const close = {...next, zoom: Math.max(11, next.zoom)};
-        const far = {...next, zoom: Math.min(11, next.zoom)};
-        expect(boxContains(regions.dong, viewBox(close, PHONE))).toBe(true);
-        expect(boxContains(regions.district, viewBox(far, PHONE))).toBe(true);
+        const drawn = next.zoom < 11 ? regions.district : regions.dong;
+        expect(boxContains(drawn.box, viewBox(next, PHONE))).toBe(true);
+        expect(boxContains(regions.dots.box, viewBox(next, PHONE))).toBe(true);
+        expect(detailOf(drawn)).toBeLessThanOrEqual(next.zoom);
+        expect(coverView(regions, next, PHONE).dong).toBe(regions.dong);
       }
     }),
     {seed: 5},

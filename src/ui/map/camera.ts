@@ -1,3 +1,4 @@
+import type {Territory} from '../../core/boundaries/pack';
 import type {Box, LonLat} from '../../core/geo';
 import {unwrap} from '../lib/route';
 
@@ -15,7 +16,20 @@ export type Size = {width: number; height: number};
 export type Insets = {top: number; bottom: number};
 
 /** What the map is asked to show. */
-export type Shot = {box: Box; minZoom?: number; maxZoom?: number} | Camera;
+export type Shot = (
+  | Camera
+  | Fit
+  /** Slides the map just enough to clear the controls: all of `box`, or else `at`. */
+  | {reveal: {box: Box; at: LonLat}}
+) & {
+  /** What the shot is of, which the middle of the view does not always tell. */
+  subject?: Territory;
+};
+type Fit = {box: Box; minZoom?: number; maxZoom?: number; padding?: number};
+export type Point = {x: number; y: number};
+
+/** A camera, and the screen that it fills. */
+export type Viewport = {camera: Camera; size: Size; insets: Insets};
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
@@ -43,6 +57,17 @@ export function toScreen(place: LonLat, {centre, zoom}: Camera, size: Size) {
   return {x: x - centreX + size.width / 2, y: y - centreY + size.height / 2};
 }
 
+export function fromScreen({x, y}: Point, {centre, zoom}: Camera, size: Size) {
+  const [left, top] = project(centre, zoom);
+  return unproject(left + x - size.width / 2, top + y - size.height / 2, zoom);
+}
+
+/** The middle of the space between the controls. */
+export const middleOf = ({size, insets}: Viewport): Point => ({
+  x: size.width / 2,
+  y: (size.height + insets.top - insets.bottom) / 2,
+});
+
 /** What the camera sees, with its width and height multiplied by `scale`. */
 export function viewBox({centre, zoom}: Camera, size: Size, scale = 1): Box {
   const [x, y] = project(centre, zoom);
@@ -58,19 +83,51 @@ const FRAME_PADDING = 24;
 const MIN_FRAME = 40;
 
 /** The camera that puts a shot in the middle of the space between the controls. */
-export function frame(shot: Shot, size: Size, insets: Insets): Camera {
+export function frame(
+  shot: Shot,
+  size: Size,
+  insets: Insets,
+  from?: Camera,
+): Camera {
+  if ('reveal' in shot) {
+    const {box, at} = shot.reveal;
+    return from
+      ? reveal(box, at, {camera: from, size, insets})
+      : frame({box}, size, insets);
+  }
   const {centre, zoom} = 'box' in shot ? fit(shot, size, insets) : shot;
   const [x, y] = project(centre, zoom);
   const [lon, lat] = unproject(x, y + (insets.bottom - insets.top) / 2, zoom);
   return {centre: [unwrap(lon, 0), lat], zoom};
 }
 
-function fit(shot: Extract<Shot, {box: Box}>, size: Size, insets: Insets) {
-  const {box, minZoom = MIN_ZOOM, maxZoom = MAX_ZOOM} = shot;
+function reveal(
+  box: Box,
+  at: LonLat,
+  {camera, size, insets}: Viewport,
+): Camera {
+  const yOf = (lat: number) => toScreen([at[0], lat], camera, size).y;
+  const ceiling = insets.top + FRAME_PADDING / 2;
+  const floor = size.height - insets.bottom - FRAME_PADDING / 2;
+  const fits = yOf(box[1]) - yOf(box[3]) <= floor - ceiling;
+  const reach = Math.min(2 * FRAME_PADDING, (floor - ceiling) / 2);
+  const top = fits ? yOf(box[3]) : yOf(at[1]) - reach;
+  const bottom = fits ? yOf(box[1]) : yOf(at[1]) + reach;
+  const slide = Math.max(0, bottom - floor) - Math.max(0, ceiling - top);
+  const middle = {x: size.width / 2, y: size.height / 2 + slide};
+  return {centre: fromScreen(middle, camera, size), zoom: camera.zoom};
+}
+
+function fit(shot: Fit, size: Size, insets: Insets) {
+  const {
+    box,
+    minZoom = MIN_ZOOM,
+    maxZoom = MAX_ZOOM,
+    padding = FRAME_PADDING,
+  } = shot;
   const [left, bottom] = project([box[0], box[1]], 0);
   const [right, top] = project([box[2], box[3]], 0);
-  const room = (length: number) =>
-    Math.max(MIN_FRAME, length - 2 * FRAME_PADDING);
+  const room = (length: number) => Math.max(MIN_FRAME, length - 2 * padding);
   const scale = Math.min(
     room(size.width) / (right - left),
     room(size.height - insets.top - insets.bottom) / Math.abs(bottom - top),

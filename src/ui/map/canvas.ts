@@ -1,9 +1,10 @@
 import type {FeatureCollection} from 'geojson';
 import type {Ref} from 'react';
+import type {Language} from '../../core/boundaries/pack';
 import type {LonLat} from '../../core/geo';
 import type {Camera} from './camera';
-import type {Label} from './labels';
-import type {SourceId} from './layers';
+import type {Label} from './labels/label';
+import type {SourceId} from './style/layers';
 
 export type CanvasHandle = {moveTo(camera: Camera, durationMs: number): void};
 
@@ -12,6 +13,7 @@ export type CanvasProps = {
   ref: Ref<CanvasHandle>;
   /** Read when the canvas mounts; after that, use `moveTo`. */
   startCamera: Camera;
+  language: Language;
   sources: Record<SourceId, FeatureCollection>;
   labels: Label[];
   isInteractive: boolean;

@@ -1,33 +1,59 @@
-import type {Level} from '../../core/boundaries/pack';
 import {boxContains, type Box} from '../../core/geo';
 import {clamp, viewBox, type Camera, type Size} from './camera';
-import {CLOSE_ZOOM, DISTRICT_ZOOM} from './layers';
+import {CITY_ZOOM, CLOSE_ZOOM, DISTRICT_ZOOM, halfZoom} from './zooms';
 
-/** The parts of the country whose shapes the renderer holds. */
-export type Regions = Record<Level, Box | null>;
+/** A part of the country whose shapes the renderer holds, and the half zoom they suit. */
+export type Region = {box: Box; zoom: number};
+export type Regions = Record<'dots' | 'district' | 'dong', Region | null>;
 
-export const NO_REGIONS: Regions = {province: null, district: null, dong: null};
+export const NO_REGIONS: Regions = {dots: null, district: null, dong: null};
 
-/** Shapes are sent this many zoom levels early, so that they are there in time. */
-const LEAD = 1;
-/** A region is this many views across, and is renewed before the view leaves it. */
-const REGION_SCALE = 1.4;
-const RENEW_SCALE = 1.1;
+/** Dongs are sent this much of a zoom early, so that they are there in time. */
+const LEAD = 0.25;
+/** A region is renewed once the view has used this much of its margin. */
+const RENEW_AT = 0.7;
+/** Dots stand in for shapes that are on their way, so they reach well beyond the view. */
+const DOTS_ZOOM = 9;
 const EVERYWHERE: Box = [-180, -90, 180, 90];
 
-/** Keeps each region, as the same object, for as long as it covers the view. */
+/** How many views across a region is: a close view holds few shapes, so it can afford more. */
+const scaleAt = (zoom: number) =>
+  clamp(1.18 * 2 ** ((zoom - CLOSE_ZOOM) * 0.6), 1.18, 4);
+
+/** The detail of a region's shapes. The views that take in the most can spare the most. */
+export function detailOf({zoom}: Region): number {
+  if (zoom < CITY_ZOOM) return zoom - 2;
+  return zoom - (zoom <= CLOSE_ZOOM ? 1 : 0.5);
+}
+
+/** Keeps each region, as the same object, for as long as it suits the view. */
 export function coverView(held: Regions, camera: Camera, size: Size): Regions {
-  function cover(region: Box | null, minZoom: number, maxZoom: number) {
-    if (camera.zoom < minZoom - LEAD) return region;
-    const drawn = {...camera, zoom: clamp(camera.zoom, minZoom, maxZoom)};
-    return region && boxContains(region, viewBox(drawn, size, RENEW_SCALE))
+  function cover(region: Region | null, drawnAt: number) {
+    const drawn = {...camera, zoom: drawnAt};
+    const zoom = halfZoom(drawnAt);
+    const scale = scaleAt(zoom);
+    const needed = viewBox(drawn, size, 1 + (scale - 1) * (1 - RENEW_AT));
+    return region?.zoom === zoom && boxContains(region.box, needed)
       ? region
-      : viewBox(drawn, size, REGION_SCALE);
+      : {box: viewBox(drawn, size, scale), zoom};
   }
+  const {zoom} = camera;
+  const mergedDots = () =>
+    held.dots?.zoom === halfZoom(zoom)
+      ? held.dots
+      : {box: EVERYWHERE, zoom: halfZoom(zoom)};
   return {
-    province: camera.zoom < CLOSE_ZOOM ? EVERYWHERE : held.province,
-    district: cover(held.district, DISTRICT_ZOOM, CLOSE_ZOOM),
-    // Closer than this, a smaller region would save little and be renewed often.
-    dong: cover(held.dong, CLOSE_ZOOM, CLOSE_ZOOM + 2),
+    dots:
+      zoom < CITY_ZOOM
+        ? mergedDots()
+        : cover(held.dots, Math.min(zoom, DOTS_ZOOM)),
+    district:
+      zoom >= DISTRICT_ZOOM && zoom < CLOSE_ZOOM
+        ? cover(held.district, zoom)
+        : held.district,
+    dong:
+      zoom >= CLOSE_ZOOM - LEAD
+        ? cover(held.dong, Math.max(zoom, CLOSE_ZOOM))
+        : held.dong,
   };
 }

@@ -50,7 +50,7 @@ export function useMapCamera(options: Options) {
   }
 
   const goTo = useEffectEvent((next: Shot) => {
-    const camera = frame(next, size, insets);
+    const camera = frame(next, size, insets, latest.current);
     // The destination's shapes go first, and none are sent for the way there.
     lookAt(camera);
     latest.current = camera;
@@ -76,5 +76,5 @@ export function useMapCamera(options: Options) {
     catchUpIn(CATCH_UP_MS);
   }
 
-  return {canvas, view, onCameraChange, zoomNow: () => latest.current.zoom};
+  return {canvas, view, onCameraChange, cameraNow: () => latest.current};
 }

@@ -1,56 +1,78 @@
 import {useMemo} from 'react';
-import type {Boundaries, Dong} from '../../core/boundaries/pack';
-import type {LonLat} from '../../core/geo';
-import {EMPTY_ROUTE, type Route} from '../lib/route';
+import type {Boundaries, Dong, Territory} from '../../core/boundaries/pack';
+import type {Route} from '../lib/route';
 import type {CanvasProps} from './canvas';
+
 import {
+  countryFeatures,
   districtFeatures,
   dongFeatures,
   dotFeatures,
-  provinceFeatures,
+  highlightFeatures,
+  leaderFeatures,
+  markFeatures,
   routeFeatures,
-  selectionFeatures,
-  walkerFeatures,
+  type Fills,
+  type Marks,
 } from './features';
+import {provinceOf} from './focus';
+import type {Label} from './labels/label';
 import type {Regions} from './regions';
 
-export type MapContent = {
-  visited: ReadonlySet<Dong>;
-  /** Dongs to mark as new. */
-  fresh?: readonly Dong[];
+type Content = Fills & {
+  focus: Territory | null;
   selected?: Dong | null;
-  route?: Route;
-  walker?: LonLat | null;
+  next?: Dong | null;
+  route: Route;
+  marks: Marks;
+  labels: Label[];
 };
 
-const NONE: Dong[] = [];
+const NO_LEADERS = leaderFeatures([]);
 
 /** Each source is rebuilt only when what it draws has changed. */
 export function useMapSources(
   boundaries: Boundaries,
-  {province, district, dong}: Regions,
-  {visited, fresh = NONE, selected, route = EMPTY_ROUTE, walker}: MapContent,
+  {dots, district, dong}: Regions,
+  {coverage, fresh, focus, selected, next, route, marks, labels}: Content,
 ): CanvasProps['sources'] {
+  const province = provinceOf(focus);
+  // A finished district has a border of its own.
+  const outlined =
+    focus?.level === 'district' && !coverage.isFinished(focus) ? focus : null;
   return {
-    provinces: useMemo(
-      () => provinceFeatures(boundaries, province),
-      [boundaries, province],
+    country: useMemo(
+      () => countryFeatures(boundaries, coverage),
+      [boundaries, coverage],
     ),
     districts: useMemo(
-      () => districtFeatures(boundaries, district),
-      [boundaries, district],
+      () => districtFeatures(boundaries, district, coverage, province),
+      [boundaries, district, coverage, province],
     ),
     dongs: useMemo(
-      () => dongFeatures(boundaries, dong, {visited, fresh}),
-      [boundaries, dong, visited, fresh],
+      () => dongFeatures(boundaries, dong, {coverage, fresh}),
+      [boundaries, dong, coverage, fresh],
     ),
-    selection: useMemo(
-      () => selectionFeatures(boundaries, selected),
-      [boundaries, selected],
+    highlights: useMemo(
+      () =>
+        highlightFeatures(boundaries, dong, {
+          next,
+          selected,
+          district: outlined,
+        }),
+      [boundaries, dong, next, selected, outlined],
     ),
-    dots: useMemo(() => dotFeatures({visited, fresh}), [visited, fresh]),
+    leaders: useMemo(
+      () =>
+        labels.some(({leader}) => leader) ? leaderFeatures(labels) : NO_LEADERS,
+      [labels],
+    ),
+    dots: useMemo(
+      () => dotFeatures(boundaries, dots, {coverage, fresh}),
+      [boundaries, dots, coverage, fresh],
+    ),
     route: useMemo(() => routeFeatures(route.settled), [route.settled]),
     routeTail: useMemo(() => routeFeatures(route.tail), [route.tail]),
-    walker: useMemo(() => walkerFeatures(walker), [walker]),
+    marks: useMemo(() => markFeatures(marks), [marks]),
   };
 }

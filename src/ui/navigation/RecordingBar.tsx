@@ -1,7 +1,8 @@
 import {defineMessages} from 'react-intl';
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Dot} from '../components/Dot';
 import {Icon} from '../components/Icon';
+import {Tappable} from '../components/Tappable';
 import {Text} from '../components/Text';
 import {useLiveWalk} from '../contexts/liveWalk';
 import {useActiveSeconds} from '../hooks/useActiveSeconds';
@@ -22,20 +23,29 @@ export function RecordingBar() {
   const seconds = useActiveSeconds();
   if (!state) return null;
 
-  const isPaused = state === 'paused';
+  const isPaused = state !== 'recording';
+  const ink = isPaused ? colors.ink : colors.onDark;
   return (
-    <Pressable
+    <Tappable
       role="button"
       accessibilityHint={t(common.returnToWalk)}
       onPress={() => navigation.navigate('ActiveWalk')}
-      style={press => [styles.bar, press.pressed && pressed]}
+      style={press => [
+        styles.bar,
+        isPaused && styles.paused,
+        press.pressed && pressed,
+      ]}
     >
-      <Dot color={isPaused ? colors.outline : colors.recording} />
-      <Text variant="label" color={colors.onDark} style={styles.text}>
+      {isPaused ? (
+        <Icon name="pause" size={20} />
+      ) : (
+        <Dot color={colors.recording} />
+      )}
+      <Text variant="label" color={ink} style={styles.text}>
         {t(isPaused ? common.paused : m.recording)} · {duration(seconds)}
       </Text>
-      <Icon name="chevron-right" color={colors.onDark} />
-    </Pressable>
+      <Icon name="chevron-right" color={ink} />
+    </Tappable>
   );
 }
 
@@ -48,5 +58,6 @@ const styles = StyleSheet.create({
     gap: 10,
     backgroundColor: colors.ink,
   },
+  paused: {backgroundColor: colors.fresh},
   text: {flex: 1, fontVariant: ['tabular-nums']},
 });

@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {toCoverage} from '../../../core/progress/coverage';
+import {readGains} from '../../../core/progress/gains';
 import {
   countVisits,
   listNewDongs,
@@ -23,22 +24,40 @@ export const useVisit = (dongCode: string) =>
   useRecords(['visit', dongCode], sql => readVisit(sql, dongCode));
 
 /** The dongs that a walk was the first to enter. */
-export function useNewDongs(walkId: string) {
+export function useNewDongs(walkId: string | undefined) {
   const {boundaries} = useServices();
   return useRecords(['newDongs', walkId], async sql =>
-    (await listNewDongs(sql, walkId)).flatMap(
+    (walkId ? await listNewDongs(sql, walkId) : []).flatMap(
       ({code}) => boundaries.dongByCode(code) ?? [],
     ),
   );
 }
 
-/** The codes of those whose toast is still to be shown. */
-export const useUnannounced = (walkId: string) =>
-  useRecords(['unannounced', walkId], async sql =>
-    (await listNewDongs(sql, walkId))
-      .filter(dong => !dong.announced)
-      .map(dong => dong.code),
+export function useGains(walkId: string) {
+  const {boundaries} = useServices();
+  return useRecords(['gains', walkId], sql =>
+    readGains(sql, boundaries, walkId),
   );
+}
+
+/** The earliest new dong whose toast is still to be shown, and its district's count by then. */
+export function useUnannounced(walkId: string) {
+  const {boundaries} = useServices();
+  return useRecords(['unannounced', walkId], async sql => {
+    const [dong, ...later] = (await listNewDongs(sql, walkId)).flatMap(
+      ({code, announced}) => (!announced && boundaries.dongByCode(code)) || [],
+    );
+    if (!dong) return null;
+    const {district} = dong;
+    const now = toCoverage(boundaries, await listVisitedCodes(sql)).countIn(
+      district,
+    );
+    return {
+      dong,
+      count: now - later.filter(each => each.district === district).length,
+    };
+  });
+}
 
 export function useMarkAnnounced() {
   const {db} = useServices();

@@ -1,51 +1,79 @@
 import {useMemo, useState} from 'react';
-import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {DongMap} from '../../map/DongMap';
-import {MapOverlay, OverlayRow} from '../../map/MapOverlay';
+import type {Dong} from '../../../core/boundaries/pack';
+import {approach} from '../../../core/progress/nextDong';
 import {RoundButton} from '../../components/RoundButton';
 import {useLiveWalk} from '../../contexts/liveWalk';
+import {useServices} from '../../contexts/services';
+import {useLastWalk} from '../../hooks/records/lastWalk';
 import {useCoverage, useNewDongs} from '../../hooks/records/visits';
 import {useFormat} from '../../hooks/useFormat';
-import {useIsOnScreen} from '../../hooks/useIsOnScreen';
+import {routeEnd} from '../../lib/route';
+import {colors} from '../../lib/theme';
+import type {Shot} from '../../map/camera';
+import {DongCard} from '../../map/DongCard';
+import {DongMap} from '../../map/DongMap';
+import {FirstVisitToast} from '../../map/FirstVisitToast';
+import {MapOverlay, OverlayRow} from '../../map/MapOverlay';
+import {RecentreButton} from '../../map/RecentreButton';
 import {titles} from '../../navigation/titles';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {FirstVisitToast} from './FirstVisitToast';
+import {PausedBanner} from './PausedBanner';
 import {SignalPill} from './SignalPill';
+import {useWay} from './useWay';
 
-const FOLLOW_ZOOM = 13.6;
+const FOLLOW_ZOOM = 13.3;
 
-const m = defineMessages({
-  recentre: {id: 'activeWalk.recentre', defaultMessage: 'Recentre'},
-});
-
-export function LiveMap({walkId}: {walkId: string}) {
+export function LiveMap({walkId, next}: {walkId: string; next?: Dong}) {
   const {t} = useFormat();
   const navigation = useAppNavigation();
   const coverage = useCoverage();
+  const lastWalk = useLastWalk();
   const fresh = useNewDongs(walkId);
   const route = useLiveWalk(live => live.route);
   const position = useLiveWalk(live => live.position);
-  const [isFollowing, setIsFollowing] = useState(true);
+  const isPaused = useLiveWalk(live => live.walk?.state !== 'recording');
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+  // Undefined while the map follows the walker.
+  const [choice, choose] = useState<{shot: Shot | null; dong?: Dong}>();
 
-  // Moving the camera with the screen off would only cost battery.
-  const isOnScreen = useIsOnScreen();
-  const centre = isFollowing && isOnScreen ? position : null;
-  const shot = useMemo(() => centre && {centre, zoom: FOLLOW_ZOOM}, [centre]);
+  // Until there is a fix, the likeliest place is where they last walked.
+  const centre =
+    position ?? routeEnd(route) ?? (lastWalk && routeEnd(lastWalk.route));
+  const following = useMemo(
+    () => (centre ? {centre, zoom: FOLLOW_ZOOM} : null),
+    [centre],
+  );
+  const follow = () => choose(undefined);
 
   return (
     <View style={styles.map}>
-      {coverage && (
+      {coverage && lastWalk && (
         <DongMap
-          visited={coverage.dongs}
+          coverage={coverage}
           fresh={fresh}
+          next={next}
+          selected={choice?.dong}
           route={route}
           walker={position}
-          shot={shot}
-          onUserMove={() => setIsFollowing(!position)}
+          shot={choice ? choice.shot : following}
+          insets={{top, bottom: choice ? bottom : 0}}
+          onUserMove={() => {
+            if (position && choice?.shot !== null)
+              choose({...choice, shot: null});
+          }}
+          onTap={tap => choose(tap ?? undefined)}
         />
       )}
-      <MapOverlay edge="top">
+      {isPaused && <View style={styles.veil} />}
+      <MapOverlay
+        edge="top"
+        onMeasure={setTop}
+        passing={
+          isPaused ? <PausedBanner /> : <FirstVisitToast walkId={walkId} />
+        }
+      >
         <OverlayRow>
           <RoundButton
             icon="arrow-back"
@@ -54,22 +82,38 @@ export function LiveMap({walkId}: {walkId: string}) {
           />
           <SignalPill />
         </OverlayRow>
-        <FirstVisitToast walkId={walkId} />
       </MapOverlay>
-      {!isFollowing && (
-        <MapOverlay edge="bottom">
-          <OverlayRow>
-            <View />
-            <RoundButton
-              icon="my-location"
-              label={t(m.recentre)}
-              onPress={() => setIsFollowing(true)}
-            />
-          </OverlayRow>
+      {choice && (
+        <MapOverlay edge="bottom" onMeasure={setBottom}>
+          {choice.dong ? (
+            <TappedDong dong={choice.dong} onClose={follow} />
+          ) : (
+            <RecentreButton onPress={follow} />
+          )}
         </MapOverlay>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({map: {flex: 1, minHeight: '36%'}});
+/** Its card, with the way there from outside it. */
+function TappedDong({dong, onClose}: {dong: Dong; onClose: () => void}) {
+  const {boundaries} = useServices();
+  const wayTo = useWay();
+  const from = useLiveWalk(live => live.position);
+  const isOutside = from && boundaries.dongAt(...from) !== dong;
+  const way = isOutside
+    ? wayTo(from, approach(boundaries, dong, from).border)
+    : null;
+  return <DongCard dong={dong} note={way?.shown} onClose={onClose} />;
+}
+
+const styles = StyleSheet.create({
+  map: {flex: 1, minHeight: '36%'},
+  veil: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.scrim,
+    opacity: 0.7,
+    pointerEvents: 'none',
+  },
+});

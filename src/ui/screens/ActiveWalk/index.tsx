@@ -15,6 +15,8 @@ import type {ScreenProps} from '../../navigation/routes';
 import {CurrentDong} from './CurrentDong';
 import {LiveFigures} from './LiveFigures';
 import {LiveMap} from './LiveMap';
+import {NextDong} from './NextDong';
+import {useNextDong} from './useNextDong';
 import {Warnings} from './Warnings';
 
 const m = defineMessages({
@@ -26,7 +28,8 @@ export function ActiveWalkScreen({navigation}: ScreenProps<'ActiveWalk'>) {
   const {t} = useFormat();
   const {recorder} = useServices();
   const walkId = useLiveWalk(live => live.walk?.id);
-  const isPaused = useLiveWalk(live => live.walk?.state === 'paused');
+  const isPaused = useLiveWalk(live => live.walk?.state !== 'recording');
+  const next = useNextDong();
   const resume = useBeginRecording('resume');
   const pause = useMutation({
     mutationFn: () => recorder.pause(),
@@ -36,7 +39,7 @@ export function ActiveWalkScreen({navigation}: ScreenProps<'ActiveWalk'>) {
 
   return (
     <View style={styles.screen}>
-      <LiveMap walkId={walkId} />
+      <LiveMap walkId={walkId} next={next?.dong} />
       <ScrollView
         tabIndex={0}
         style={styles.panel}
@@ -44,6 +47,7 @@ export function ActiveWalkScreen({navigation}: ScreenProps<'ActiveWalk'>) {
       >
         <LiveFigures />
         <CurrentDong />
+        <NextDong target={next} />
         <Warnings />
       </ScrollView>
       <Dock>

@@ -1,33 +1,89 @@
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import type {Territory} from '../../../core/boundaries/pack';
 import type {Coverage} from '../../../core/progress/coverage';
+import {Icon} from '../../components/Icon';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Tappable} from '../../components/Tappable';
 import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
-import {common} from '../../lib/commonMessages';
-import {colors, floating} from '../../lib/theme';
+import {useNames} from '../../hooks/useNames';
+import {colors, floating, pressed} from '../../lib/theme';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 const m = defineMessages({
   hint: {
     id: 'map.hint',
     defaultMessage: 'Take a walk to fill in your first dong.',
   },
+  country: {id: 'map.country', defaultMessage: 'Korea'},
+  left: {id: 'map.left', defaultMessage: '{count, number} left'},
+  finished: {id: 'map.finished', defaultMessage: 'Complete'},
+  openList: {
+    id: 'map.openList',
+    defaultMessage: 'Lists the dongs that are left',
+  },
 });
 
-export function Tally({coverage}: {coverage: Coverage}) {
-  const {t, percent} = useFormat();
-  const total = useServices().boundaries.dongCount;
-  const count = coverage.dongs.size;
+/** The count of what the map is showing. Its height stays the same whatever that is. */
+export function Tally(props: {
+  coverage: Coverage;
+  territory: Territory | null;
+}) {
+  const {coverage, territory} = props;
+  const {t, number, percent} = useFormat();
+  const {nameOf} = useNames();
+  const navigation = useAppNavigation();
+  const {boundaries} = useServices();
+  const total = (territory ?? boundaries).dongCount;
+  const count = territory ? coverage.countIn(territory) : coverage.dongs.size;
+  const part = (count / total) * 100;
+  const status =
+    territory?.level === 'district'
+      ? t(m.left, {count: total - count})
+      : percent(part);
+
   return (
-    <View accessible style={styles.tally}>
-      <Text variant="strong" role="heading">
-        {t(common.dongsOfTotal, {count, total})} ·{' '}
-        <Text variant="strong" color={colors.accent}>
-          {percent(coverage.percent)}
-        </Text>
-      </Text>
-      {count === 0 && <Text variant="detail">{t(m.hint)}</Text>}
-    </View>
+    <Tappable
+      testID="tally"
+      role="button"
+      accessibilityHint={t(m.openList)}
+      onPress={() =>
+        navigation.navigate('DongList', {territory: territory?.code})
+      }
+      style={state => [styles.tally, state.pressed && pressed]}
+    >
+      <View style={styles.facts}>
+        <View style={styles.line}>
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.grow}
+          >
+            {territory ? nameOf(territory) : t(m.country)}
+          </Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.4}>
+            {number(count)}
+            <Text variant="detail" maxFontSizeMultiplier={1.4}>
+              {' '}
+              / {number(total)}
+            </Text>
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <View style={styles.grow}>
+            <ProgressBar percent={part} />
+          </View>
+          <Text variant="label" color={colors.accent}>
+            {count === total ? t(m.finished) : status}
+          </Text>
+        </View>
+        {coverage.dongs.size === 0 && <Text variant="detail">{t(m.hint)}</Text>}
+      </View>
+      <Icon name="chevron-right" color={colors.outline} />
+    </Tappable>
   );
 }
 
@@ -35,9 +91,17 @@ const styles = StyleSheet.create({
   tally: {
     ...floating,
     alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 20,
-    paddingVertical: 10,
-    borderRadius: 22,
+    gap: 4,
+    paddingLeft: 18,
+    paddingRight: 8,
+    paddingVertical: 9,
+    borderRadius: 20,
   },
+  facts: {flex: 1},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  grow: {flex: 1},
 });

@@ -1,104 +1,111 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useMemo, useState} from 'react';
-import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {Dong} from '../../../core/boundaries/pack';
-import {Button} from '../../components/Button';
+import type {Territory} from '../../../core/boundaries/pack';
+import type {Coverage} from '../../../core/progress/coverage';
 import {Loading} from '../../components/Loading';
-import type {Shot} from '../../map/camera';
-import {DongMap} from '../../map/DongMap';
-import {MapOverlay, OverlayRow} from '../../map/MapOverlay';
-import {countryShot, dongShot, openingShot} from '../../map/shots';
-import type {Tap} from '../../map/tap';
-import {RoundButton} from '../../components/RoundButton';
+import {useLiveWalk} from '../../contexts/liveWalk';
 import {useServices} from '../../contexts/services';
-import {useCoverage} from '../../hooks/records/visits';
-import {useLatestRoute} from '../../hooks/records/walks';
-import {useFormat} from '../../hooks/useFormat';
-import {common} from '../../lib/commonMessages';
-import {titles} from '../../navigation/titles';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {DongCard} from './DongCard';
+import {useLastWalk} from '../../hooks/records/lastWalk';
+import {useCoverage, useNewDongs} from '../../hooks/records/visits';
+import {useIsOnScreen} from '../../hooks/useIsOnScreen';
+import {EMPTY_ROUTE, routeEnd, type Route} from '../../lib/route';
+import {DongMap} from '../../map/DongMap';
+import {FirstVisitToast} from '../../map/FirstVisitToast';
+import {MapOverlay} from '../../map/MapOverlay';
+import {countryShot, OPENING_ZOOM, openingShot} from '../../map/shots';
+import type {MapParams} from '../../navigation/mapRoutes';
+import type {TabRoutes} from '../../navigation/routes';
+import {Controls} from './Controls';
+import {SelectedDong} from './SelectedDong';
 import {Tally} from './Tally';
+import {useMapChoice} from './useMapChoice';
 
-const m = defineMessages({
-  wholeCountry: {id: 'map.wholeCountry', defaultMessage: 'Whole country'},
-});
-
-export function MapTabScreen() {
-  const {t} = useFormat();
-  const navigation = useAppNavigation();
-  const {boundaries} = useServices();
+export function MapTabScreen({route}: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const coverage = useCoverage();
-  const latestRoute = useLatestRoute();
-  const [selected, setSelected] = useState<Dong | null>(null);
+  const lastWalk = useLastWalk();
+  if (!coverage || !lastWalk) return <Loading />;
+  return (
+    <CoverageMap
+      coverage={coverage}
+      lastWalk={lastWalk}
+      request={route.params}
+    />
+  );
+}
+
+type Props = {
+  coverage: Coverage;
+  lastWalk: {id?: string; route: Route};
+  request: MapParams;
+};
+
+function CoverageMap({coverage, lastWalk, request}: Props) {
+  const {boundaries} = useServices();
+  const isOnScreen = useIsOnScreen();
+  const walkId = useLiveWalk(live => live.walk?.id);
+  // On another tab, a fix is no reason to render.
+  const route = useLiveWalk(live => (isOnScreen ? live.route : EMPTY_ROUTE));
+  const walker = useLiveWalk(live => (isOnScreen ? live.position : null));
+  const fresh = useNewDongs(walkId);
+
+  const [choice, choose] = useMapChoice(`${lastWalk.id} ${walkId}`, request);
+  const [focus, setFocus] = useState<Territory | null>(null);
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
 
-  // Undefined until the walker takes the camera; null once they have moved it.
-  const [chosenShot, setChosenShot] = useState<Shot | null>();
-  const firstShot = useMemo(
-    () => latestRoute && openingShot(boundaries, latestRoute),
-    [boundaries, latestRoute],
+  const centre = walker ?? routeEnd(route);
+  const opening = useMemo(
+    () =>
+      centre
+        ? {centre, zoom: OPENING_ZOOM}
+        : openingShot(boundaries, lastWalk.route),
+    [boundaries, centre, lastWalk.route],
   );
-  if (!coverage || !firstShot) return <Loading />;
-
-  function select(tap: Tap | null) {
-    setSelected(tap?.dong ?? null);
-    if (tap?.isDot) setChosenShot(dongShot(boundaries, tap.dong));
-  }
+  const closeCard = () => choose({shot: null});
 
   return (
     <View style={styles.screen}>
       {/* The map waits for the controls' sizes, so that it frames itself once. */}
       {top > 0 && bottom > 0 && (
         <DongMap
-          visited={coverage.dongs}
-          selected={selected}
-          shot={chosenShot === undefined ? firstShot : chosenShot}
+          coverage={coverage}
+          fresh={fresh}
+          route={route}
+          walker={walker}
+          selected={choice?.dong}
+          shot={choice ? choice.shot : opening}
           insets={{top, bottom}}
-          onUserMove={() => setChosenShot(null)}
-          onTap={select}
+          onUserMove={() => {
+            if (choice?.shot !== null) choose({...choice, shot: null});
+          }}
+          onTap={tap => choose(tap ?? {shot: null})}
+          onFocus={setFocus}
         />
       )}
-      <MapOverlay edge="top" onMeasure={setTop}>
-        <Tally coverage={coverage} />
+      <MapOverlay
+        edge="top"
+        onMeasure={setTop}
+        passing={walkId && <FirstVisitToast walkId={walkId} />}
+      >
+        <Tally coverage={coverage} territory={focus} />
       </MapOverlay>
-      {selected ? (
-        <MapOverlay key="card" edge="bottom">
-          <DongCard
-            dong={selected}
+      <MapOverlay edge="bottom" onMeasure={setBottom}>
+        {choice?.dong ? (
+          <SelectedDong
+            dong={choice.dong}
             coverage={coverage}
-            onClose={() => setSelected(null)}
+            onClose={closeCard}
           />
-        </MapOverlay>
-      ) : (
-        <MapOverlay key="controls" edge="bottom" onMeasure={setBottom}>
-          <OverlayRow>
-            <RoundButton
-              icon="format-list-bulleted"
-              label={t(titles.DongList)}
-              onPress={() => navigation.navigate('DongList')}
-            />
-            <Button
-              kind="floating"
-              icon="zoom-out-map"
-              label={t(m.wholeCountry)}
-              onPress={() => setChosenShot(countryShot(boundaries))}
-              style={styles.wholeCountry}
-            />
-            <RoundButton
-              icon="ios-share"
-              label={t(common.share)}
-              onPress={() => navigation.navigate('ShareCard')}
-            />
-          </OverlayRow>
-        </MapOverlay>
-      )}
+        ) : (
+          <Controls
+            onWholeCountry={() => choose({shot: countryShot(boundaries)})}
+            onRecentre={choice && centre && (() => choose(undefined))}
+          />
+        )}
+      </MapOverlay>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: {flex: 1},
-  wholeCountry: {flexShrink: 1},
-});
+const styles = StyleSheet.create({screen: {flex: 1}});

@@ -7,9 +7,11 @@ import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useClock} from '../../hooks/useClock';
 import {useFormat} from '../../hooks/useFormat';
+import {useNames} from '../../hooks/useNames';
 import {common} from '../../lib/commonMessages';
 import {colors} from '../../lib/theme';
-import {CARD, type drawCountry} from './drawing';
+import {CARD, INSET, type drawCountry} from './drawing';
+import {Inset} from './Inset';
 
 const m = defineMessages({
   tally: {
@@ -24,6 +26,7 @@ const m = defineMessages({
 });
 
 const SIDE = 72;
+const TEXT_WIDTH = CARD.width - 2 * SIDE;
 
 type Props = {
   ref?: Ref<View>;
@@ -35,6 +38,8 @@ type Props = {
 /** The text lies over the SVG, whose own text loses its font in a web capture. */
 export function Card({ref, width, coverage, drawing}: Props) {
   const {t, percent, date} = useFormat();
+  const {language} = useNames();
+  const {inset} = drawing;
   const total = useServices().boundaries.dongCount;
   const today = useClock(date);
   const scale = width / CARD.width;
@@ -56,7 +61,7 @@ export function Card({ref, width, coverage, drawing}: Props) {
         {
           left: x * scale,
           top: y * scale,
-          width: (CARD.width - 2 * SIDE) * scale,
+          width: TEXT_WIDTH * scale,
         },
         {fontSize: fontSize * scale, lineHeight: fontSize * scale * 1.5},
         style,
@@ -65,6 +70,8 @@ export function Card({ref, width, coverage, drawing}: Props) {
       {text}
     </Text>
   );
+  const centred: typeof line = (text, variant, [x, y, fontSize]) =>
+    line(text, variant, [x - TEXT_WIDTH / 2, y, fontSize], styles.centred);
   const tally = t(m.tally, {
     count: coverage.dongs.size,
     percent: percent(coverage.percent),
@@ -82,12 +89,19 @@ export function Card({ref, width, coverage, drawing}: Props) {
           strokeLinejoin="round"
         />
         <Path d={drawing.dots} fill={colors.accent} />
+        {inset && <Inset inset={inset} />}
       </Svg>
       {line(t(common.dongsWalked), 'label', [SIDE, 60, 40], styles.title)}
       {line(tally, 'label', [SIDE, 118, 58])}
-      {drawing.islands.map(({name, x, y}) =>
-        line(name, 'caption', [x - name.length * 10.5, y, 24]),
+      {drawing.islands.map(({names, x, y}) =>
+        centred(names[language], 'caption', [x, y, 22]),
       )}
+      {inset &&
+        centred(
+          `${inset.subject.names[language].short} ${coverage.countIn(inset.subject)}/${inset.subject.dongCount}`,
+          'label',
+          [INSET.x, INSET.y + INSET.radius + 14, 30],
+        )}
       {line(today, 'label', [SIDE, 1250, 34])}
       {line(t(m.credit), 'caption', [SIDE, 1262, 22], styles.credit)}
     </View>
@@ -98,5 +112,6 @@ const styles = StyleSheet.create({
   card: {backgroundColor: colors.water, overflow: 'hidden'},
   text: {position: 'absolute'},
   title: {color: colors.accent},
+  centred: {textAlign: 'center'},
   credit: {textAlign: 'right'},
 });

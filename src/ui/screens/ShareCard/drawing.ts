@@ -1,44 +1,169 @@
+import type {Shape} from '../../../core/boundaries/areas';
 import type {Boundaries, Dong} from '../../../core/boundaries/pack';
-import type {LonLat} from '../../../core/geo';
-import {frame, toScreen} from '../../map/camera';
-import {dotRadius} from '../../map/features';
-import {remoteIslands} from '../../map/islands';
+import {boxAround, type LonLat} from '../../../core/geo';
+import {
+  clamp,
+  frame,
+  toScreen,
+  viewBox,
+  type Camera,
+  type Point,
+  type Size,
+} from '../../map/camera';
+import {dotPitch, spreadOut} from '../../map/dots';
+import {remoteIslands} from '../../map/geography';
 import {countryShot} from '../../map/shots';
+import {halfZoom} from '../../map/zooms';
 
 /** The card's size in pixels, and the units of everything drawn on it. */
 export const CARD = {width: 1080, height: 1350};
+/** The close-up, which lies in the sea to the south-east. */
+export const INSET = {x: 838, y: 985, radius: 205};
 
 const TEXT_ROOM = {top: 235, bottom: 90};
+const NO_INSETS = {top: 0, bottom: 0};
 const ISLAND_NAME_ROOM = 50;
-/** The card is about three times as wide as the map on a phone. */
-const DOT_SCALE = 2.7;
+/** The card's country is about three times as wide as the one on a phone. */
+const DOT_SCALE = 2;
+const DOT_FILL = 0.44;
+
+/** A crowd is this many dongs, or more, in about the width of a large city. */
+const MIN_CROWD = 3;
+const CROWD_DEGREES = 0.22;
+const INSET_MAX_ZOOM = 12;
+
+const round = (value: number) => Math.round(value * 10) / 10;
+const pair = ({x, y}: Point) => `${round(x)} ${round(y)}`;
+const disc = (at: Point, r: number) =>
+  `M${pair(at)}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+
+function pen(camera: Camera, size: Size) {
+  const point = (at: LonLat) => toScreen(at, camera, size);
+  const line = (points: LonLat[]) =>
+    `M${points.map(at => pair(point(at))).join('L')}`;
+  const area = (shape: Shape) =>
+    shape
+      .flat()
+      .map(ring => `${line(ring)}Z`)
+      .join('');
+  return {point, line, area};
+}
 
 /** SVG paths of the country and of the walked dongs. */
-export function drawCountry(boundaries: Boundaries, dongs: Iterable<Dong>) {
+export function drawCountry(boundaries: Boundaries, dongs: ReadonlySet<Dong>) {
   const room = {...CARD, width: CARD.width - 2 * ISLAND_NAME_ROOM};
   const camera = frame(countryShot(boundaries), room, TEXT_ROOM);
-  const place = (position: LonLat) => toScreen(position, camera, CARD);
-  const pair = ({x, y}: {x: number; y: number}) =>
-    `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
-  const disc = (position: LonLat, r: number) =>
-    `M${pair(place(position))}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
-
-  const rings = boundaries.provinces.flatMap(({area}) =>
-    boundaries.areas.province.shape(area).flat(),
-  );
+  const {point, area} = pen(camera, CARD);
+  const sheet = boundaries.areas.province.sheet(halfZoom(camera.zoom) - 0.5);
   const islands = remoteIslands(boundaries);
-  const walked = [...dongs];
-  const radius = Math.round(dotRadius(walked.length) * DOT_SCALE * 10) / 10;
+
+  const pitch = dotPitch(dongs.size) * DOT_SCALE;
+  const crowd = largestCrowd(boundaries, dongs);
+  const isCrowded =
+    crowd.length >= MIN_CROWD &&
+    spreadOut(crowd, camera.zoom, pitch).length < crowd.length;
+  const inset = isCrowded ? drawInset(boundaries, dongs, crowd) : null;
 
   return {
     land: [
-      ...rings.map(ring => `M${ring.map(at => pair(place(at))).join('L')}Z`),
-      ...islands.filter(({isSpeck}) => isSpeck).map(({at}) => disc(at, 5)),
+      ...boundaries.provinces.map(province => area(sheet.shape(province.area))),
+      ...islands
+        .filter(({isSpeck}) => isSpeck)
+        .map(({at}) => disc(point(at), 5)),
     ].join(''),
-    dots: walked.map(dong => disc(dong.centre, radius)).join(''),
-    islands: islands.map(({name, at, isNamedAbove}) => {
-      const {x, y} = place(at);
-      return {name, x, y: y + (isNamedAbove ? -50 : 12)};
+    dots: spreadOut(dongs, camera.zoom, pitch)
+      .map(dong => disc(point(dong.centre), round(pitch * DOT_FILL)))
+      .join(''),
+    islands: islands.map(({names, at, isNamedAbove}) => {
+      const {x, y} = point(at);
+      return {names, x, y: y + (isNamedAbove ? -50 : 12)};
     }),
+    inset: inset && {
+      ...inset,
+      /** The part of the country that it shows. */
+      ring: {
+        ...point(inset.camera.centre),
+        radius: Math.max(
+          pitch,
+          INSET.radius * 2 ** (camera.zoom - inset.camera.zoom),
+        ),
+      },
+    },
   };
+}
+
+/** The walked dongs around the district that has the most of them. */
+function largestCrowd(
+  boundaries: Boundaries,
+  dongs: ReadonlySet<Dong>,
+): Dong[] {
+  const counts = boundaries.districts.map(() => 0);
+  for (const dong of dongs) counts[dong.district.area]!++;
+  const isNear = (a: LonLat, b: LonLat) =>
+    Math.abs(a[0] - b[0]) < CROWD_DEGREES &&
+    Math.abs(a[1] - b[1]) < CROWD_DEGREES * 0.7;
+
+  const started = boundaries.districts.filter(({area}) => counts[area]);
+  let best = {centre: [0, 0] as LonLat, count: 0};
+  for (const {centre} of started) {
+    let count = 0;
+    for (const other of started)
+      if (isNear(centre, other.centre)) count += counts[other.area]!;
+    if (count > best.count) best = {centre, count};
+  }
+  return [...dongs].filter(dong => isNear(best.centre, dong.district.centre));
+}
+
+/** The crowd as filled dongs, in the inset's own square. */
+function drawInset(
+  boundaries: Boundaries,
+  dongs: ReadonlySet<Dong>,
+  crowd: Dong[],
+) {
+  const size = {width: 2 * INSET.radius, height: 2 * INSET.radius};
+  const box = boxAround(crowd.map(dong => dong.centre));
+  const {centre} = frame({box}, size, NO_INSETS);
+  // Close enough for the farthest dot to stand well inside the circle.
+  const atZero = pen({centre, zoom: 0}, {width: 0, height: 0});
+  const reach = Math.max(
+    ...crowd
+      .map(dong => atZero.point(dong.centre))
+      .map(({x, y}) => Math.hypot(x, y)),
+  );
+  const zoom = clamp(
+    Math.log2((INSET.radius * 0.8) / reach),
+    0,
+    INSET_MAX_ZOOM,
+  );
+  const camera = {centre, zoom};
+
+  const {line, area} = pen(camera, size);
+  const sheet = boundaries.areas.dong.sheet(halfZoom(zoom));
+  const seen = boundaries.areas.dong.search(viewBox(camera, size));
+  const paths = (isWalked: boolean) =>
+    seen
+      .filter(each => dongs.has(boundaries.dong(each)) === isWalked)
+      .map(each => area(sheet.shape(each)))
+      .join('');
+
+  return {
+    camera,
+    walked: paths(true),
+    unwalked: paths(false),
+    borders: sheet.borders(seen).map(line).join(''),
+    subject: subjectOf(crowd),
+  };
+}
+
+/** The district that holds nearly all of the crowd, or else the province that holds most. */
+function subjectOf(crowd: Dong[]) {
+  function commonest<T>(all: T[]) {
+    const counts = new Map<T, number>();
+    for (const each of all) counts.set(each, (counts.get(each) ?? 0) + 1);
+    return [...counts].reduce((a, b) => (b[1] > a[1] ? b : a));
+  }
+  const [district, count] = commonest(crowd.map(dong => dong.district));
+  return count >= crowd.length * 0.75
+    ? district
+    : commonest(crowd.map(dong => dong.district.province))[0];
 }

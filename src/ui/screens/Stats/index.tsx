@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {defineMessages} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Period} from '../../../core/progress/stats';
 import {Figures} from '../../components/Figures';
 import {Icon} from '../../components/Icon';
 import {Loading} from '../../components/Loading';
 import {Page} from '../../components/Page';
-import {PlaceProgress} from '../../components/PlaceProgress';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
+import {TerritoryProgress} from '../../components/TerritoryProgress';
 import {useServices} from '../../contexts/services';
 import {useAwards, useStats} from '../../hooks/records/progress';
 import {useCoverage} from '../../hooks/records/visits';
@@ -70,13 +70,16 @@ export function StatsScreen() {
         />
       </Section>
       <Section title={t(m.provinces)}>
-        <View style={styles.provinces}>
+        <View>
           {[...provinces]
             .sort((a, b) => coverage.countIn(b) - coverage.countIn(a))
-            .map(place => (
-              <PlaceProgress
-                key={place.code}
-                place={place}
+            .map(province => (
+              <TerritoryProgress
+                key={province.code}
+                territory={province}
+                onPress={() =>
+                  navigation.navigate('DongList', {territory: province.code})
+                }
                 coverage={coverage}
               />
             ))}
@@ -85,5 +88,3 @@ export function StatsScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({provinces: {gap: 18}});

@@ -29,12 +29,7 @@ export function RouteMap({walkId}: {walkId: string}) {
   return (
     <View style={styles.frame}>
       {shot && coverage && fresh && (
-        <DongMap
-          visited={coverage.dongs}
-          fresh={fresh}
-          route={route}
-          shot={shot}
-        />
+        <DongMap coverage={coverage} fresh={fresh} route={route} shot={shot} />
       )}
     </View>
   );
@@ -42,7 +37,7 @@ export function RouteMap({walkId}: {walkId: string}) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: 280,
+    height: 240,
     borderRadius: 16,
     overflow: 'hidden',
     backgroundColor: colors.panel,

@@ -1,0 +1,69 @@
+import {expect} from '@playwright/test';
+import {placeOf} from '../../tests/support/paths';
+import {boundaries, type App} from './app';
+import {mapOn} from './map';
+import {
+  allDongs,
+  districtNamed,
+  dongNamed,
+  fromMangwon,
+  oneWalkEach,
+  throughStreets,
+} from './seeds';
+
+/** Goes from the country to a dong and on a walk there, and ends at the share card. */
+export async function visitMapViews(
+  app: App,
+  count: number,
+  at: (name: string) => Promise<void>,
+) {
+  const {page} = app;
+  const map = mapOn(page);
+  const atMap = (name: string) => map.settled().then(() => at(name));
+  const mapo = districtNamed('마포구');
+
+  const dongs = count < allDongs.length ? fromMangwon(count) : allDongs;
+  await app.seed(oneWalkEach(dongs));
+  await app.openWithGps();
+  await app.tab('title.map');
+  await atMap('opening');
+  await app.press('map.wholeCountry');
+  await atMap('country');
+  await map.tapName(boundaries.provinces.find(({name}) => name === '경기도')!);
+  await atMap('province');
+  await app.press('map.wholeCountry');
+  await map.tapName(mapo.province);
+  await atMap('city');
+  await map.tapName(mapo);
+  await atMap('district');
+  await app.tap(page.getByTestId('tally'));
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await at('list');
+  await app.tap(
+    page.getByRole('button', {name: /^(Dohwa|도화동|Gongdeok|공덕동)/}).first(),
+  );
+  await atMap('dong');
+  await app.press('common.close');
+
+  await app.tab('title.home');
+  await app.startWalk();
+  const [start, end] = ['대흥동', '도화동'].map(name =>
+    placeOf(dongNamed('마포구', name)),
+  );
+  const path = throughStreets(start!, end!, (await app.now()) + 1000);
+  const crossing = path.findIndex(
+    ({lon, lat}) => boundaries.dongAt(lon, lat)?.name === '도화동',
+  );
+  await app.feed(() => path.slice(0, crossing - 8));
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await atMap('walk');
+  await app.feed(() => path.slice(crossing - 8));
+  await atMap('walk-toast');
+  await app.press('activeWalk.pause');
+  await atMap('walk-paused');
+  await app.endWalk();
+  await atMap('summary');
+  await app.press('common.save');
+  await app.tab('title.map');
+  await app.press('common.share');
+}

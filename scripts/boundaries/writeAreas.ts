@@ -1,0 +1,78 @@
+import Flatbush from 'flatbush';
+import type {PbfWriter} from 'pbf';
+import type {Shape} from '../../src/core/boundaries/areas';
+import {
+  FULL_DETAIL,
+  gridStep,
+  RANK_BITS,
+} from '../../src/core/boundaries/format';
+import {boxAround, type LonLat} from '../../src/core/geo';
+import {rankArc, shownFrom, toMesh, type RankedPoint} from './topology';
+import {writeList, writeTable} from './writeTable';
+
+type Level = {
+  shapes: Shape[];
+  /** One table of arcs is written for each, coarsest first. */
+  details: number[];
+  /** The area of the level above that holds each shape. */
+  parents?: number[];
+};
+
+/** The inverse of `readAreas`. */
+export function writeAreas(
+  out: PbfWriter,
+  {shapes, details, parents = []}: Level,
+  mesh = toMesh(shapes),
+) {
+  const boxes = shapes.map(shape => boxAround(shape.flat(2)));
+  const index = new Flatbush(boxes.length, 8, Int32Array);
+  for (const box of boxes) index.add(...box);
+  index.finish();
+  out.writeBytes(new Uint8Array(index.data));
+
+  writeTable(out, mesh.areas, (record, {arcs}, area) => {
+    for (const edge of boxes[area]!) record.writeSVarint(edge);
+    writeList(record, arcs, (rings, part) => {
+      record.writeVarint(part && shownFrom(shapes[area]![part]!));
+      writeList(record, rings, ring =>
+        writeList(record, ring, arc => record.writeSVarint(arc)),
+      );
+    });
+  });
+
+  const arcs = mesh.topology.arcs as LonLat[][];
+  const parentsBeside = arcs.map(() => new Set<unknown>());
+  mesh.areas.forEach((shape, area) => {
+    for (const arc of shape.arcs.flat(2)) {
+      parentsBeside[arc < 0 ? ~arc : arc]!.add(parents[area]);
+    }
+  });
+  writeList(out, details, detail => {
+    out.writeFloat(detail);
+    writeTable(out, arcs, (record, points, arc) => {
+      record.writeBoolean(parentsBeside[arc]!.size > 1);
+      const snap = (axis: number) => Math.round(axis / gridStep(detail));
+      writePoints(
+        record,
+        rankArc(points, detail, detail === FULL_DETAIL).map(({x, y, rank}) => ({
+          x: snap(x),
+          y: snap(y),
+          rank,
+        })),
+      );
+    });
+  });
+}
+
+function writePoints(out: PbfWriter, points: RankedPoint[]) {
+  let last = points[0]!;
+  out.writeSVarint(last.x);
+  out.writeSVarint(last.y);
+  writeList(out, points, point => {
+    const dx = point.x - last.x;
+    const zigzag = dx < 0 ? -2 * dx - 1 : 2 * dx;
+    out.writeVarint(zigzag * 2 ** RANK_BITS + point.rank);
+    out.writeSVarint(point.y - last.y);
+    last = point;
+  });
+}

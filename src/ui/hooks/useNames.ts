@@ -1,0 +1,26 @@
+import {useIntl} from 'react-intl';
+import type {District, Division, Language} from '../../core/boundaries/pack';
+
+/** The names of provinces, districts and dongs in the walker's language. */
+export function useNames() {
+  const language: Language = useIntl().locale === 'ko' ? 'ko' : 'en';
+  const nameOf = (division: Division) => division.names[language].full;
+
+  /** A province's only district, as in Sejong, is a placeholder and goes unnamed. */
+  function addressOf(district: District) {
+    const {province} = district;
+    if (province.dongCount === district.dongCount) return nameOf(province);
+    return language === 'ko'
+      ? `${nameOf(province)} ${nameOf(district)}`
+      : `${nameOf(district)}, ${nameOf(province)}`;
+  }
+
+  return {
+    language,
+    nameOf,
+    addressOf,
+    /** To stand beside a romanised name, as it does on street signs. */
+    hangulOf: (division: Division) =>
+      language === 'ko' ? undefined : division.name,
+  };
+}

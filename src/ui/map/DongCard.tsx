@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Dong} from '../../core/boundaries/pack';
+import {DongName} from '../components/DongName';
+import {RoundButton} from '../components/RoundButton';
+import {Text} from '../components/Text';
+import {useFormat} from '../hooks/useFormat';
+import {useVisitText} from '../hooks/useVisitText';
+import {common} from '../lib/commonMessages';
+import {floating, MARGIN, TARGET} from '../lib/theme';
+
+type Props = {
+  dong: Dong;
+  onClose: () => void;
+  /** Follows the first visit, on its line. */
+  note?: string;
+  children?: ReactNode;
+};
+
+/** Tells of a tapped dong. It leaves the map at least half of the screen. */
+export function DongCard({dong, onClose, note, children}: Props) {
+  const {t} = useFormat();
+  const {height} = useWindowDimensions();
+  const visit = useVisitText(dong);
+  return (
+    <View
+      testID="dong-card"
+      role="status"
+      style={[styles.card, {maxHeight: height * 0.4}]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <DongName dong={dong} />
+          <Text>{note ? `${visit} · ${note}` : visit}</Text>
+        </View>
+        {children}
+      </ScrollView>
+      <View style={styles.close}>
+        <RoundButton
+          isFlat
+          icon="close"
+          label={t(common.close)}
+          onPress={onClose}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {...floating, borderRadius: 20},
+  content: {paddingHorizontal: MARGIN, paddingVertical: 14, gap: 4},
+  heading: {marginRight: TARGET - MARGIN, gap: 2},
+  close: {position: 'absolute', top: 4, right: 4},
+});

@@ -1,0 +1,116 @@
+import {useEffect, useMemo} from 'react';
+import type {Dong, Territory} from '../../core/boundaries/pack';
+import type {LonLat} from '../../core/geo';
+import type {Coverage} from '../../core/progress/coverage';
+import {useServices} from '../contexts/services';
+import {useNames} from '../hooks/useNames';
+import {EMPTY_ROUTE, routeEnd, type Route} from '../lib/route';
+import type {Insets, Shot, Size} from './camera';
+import {focusOf} from './focus';
+import {chooseLabels} from './labels/chooseLabels';
+import {MapCanvas} from './MapCanvas';
+import {countryShot} from './shots';
+import {resolveTap, type Tap} from './tap';
+import {useMapCamera} from './useMapCamera';
+import {useMapSources} from './useMapSources';
+
+export type MapProps = {
+  coverage: Coverage;
+  /** Dongs to mark as new. */
+  fresh?: readonly Dong[];
+  selected?: Dong | null;
+  /** The dong to head for. */
+  next?: Dong | null;
+  route?: Route;
+  walker?: LonLat | null;
+  /** The map goes to each new shot. Null leaves it where it is. */
+  shot: Shot | null;
+  insets?: Insets;
+  /** Without this, the map is a picture that cannot be moved. */
+  onUserMove?: () => void;
+  onTap?: (tap: Tap | null) => void;
+  /** Reports what the view is of. Null is the country. */
+  onFocus?: (focus: Territory | null) => void;
+};
+
+const NO_DONGS: Dong[] = [];
+
+/** Works out all that the renderer draws, for a map whose size is known. */
+export function SizedMap(props: MapProps & {size: Size}) {
+  const {coverage, fresh = NO_DONGS, selected, next, shot, size} = props;
+  const {route = EMPTY_ROUTE, walker, onUserMove, onTap, onFocus} = props;
+  const {top = 0, bottom = 0} = props.insets ?? {};
+  const {boundaries} = useServices();
+  const {language} = useNames();
+
+  const insets = useMemo(() => ({top, bottom}), [top, bottom]);
+  const {canvas, view, onCameraChange, cameraNow} = useMapCamera({
+    shot,
+    startShot: shot ?? countryShot(boundaries),
+    size,
+    insets,
+    onUserMove,
+  });
+  const viewport = useMemo(
+    () => ({camera: view.camera, size, insets}),
+    [view.camera, size, insets],
+  );
+
+  const subject = shot?.subject;
+  const focus = useMemo(
+    () => subject ?? focusOf(boundaries, viewport),
+    [subject, boundaries, viewport],
+  );
+  useEffect(() => onFocus?.(focus), [onFocus, focus]);
+
+  const marks = useMemo(
+    () => ({
+      start: (route.settled[0] ?? route.tail[0])?.[0],
+      end: walker ? null : routeEnd(route),
+      walker,
+    }),
+    [route, walker],
+  );
+  const labels = useMemo(
+    () =>
+      chooseLabels({
+        boundaries,
+        coverage,
+        language,
+        viewport,
+        focus,
+        featured: [selected, next].filter(dong => !!dong),
+        marks: Object.values(marks).filter(at => !!at),
+      }),
+    [boundaries, coverage, language, viewport, focus, selected, next, marks],
+  );
+  const sources = useMapSources(boundaries, view.regions, {
+    coverage,
+    fresh,
+
+    focus,
+    selected,
+    next,
+    route,
+    marks,
+    labels,
+  });
+
+  function press(at: LonLat) {
+    const now = {...viewport, camera: cameraNow()};
+    onTap?.(resolveTap({boundaries, coverage, viewport: now, labels}, at));
+  }
+
+  return (
+    <MapCanvas
+      ref={canvas}
+      startCamera={view.camera}
+      language={language}
+      sources={sources}
+      labels={labels}
+      isInteractive={onUserMove !== undefined}
+      onCameraChange={onCameraChange}
+      onPress={press}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type {Boundaries, Dong, Territory} from '../../core/boundaries/pack';
+import {frame, fromScreen, middleOf, viewBox, type Viewport} from './camera';
+import {territoryShot} from './shots';
+import {CLOSE_ZOOM, DISTRICT_ZOOM} from './zooms';
+
+/** A district takes the focus this many zooms before it fills the screen. */
+const EARLY = 0.5;
+
+/** The dong in the middle of the view or, over water, the nearest one on screen. */
+export function dongInView(boundaries: Boundaries, viewport: Viewport) {
+  const {camera, size} = viewport;
+  const [lon, lat] = fromScreen(middleOf(viewport), camera, size);
+  const under = boundaries.dongAt(lon, lat);
+  if (under) return under;
+
+  // A small box first, since the whole view can hold thousands.
+  for (const scale of [0.1, 0.3, 1]) {
+    let nearest: Dong | null = null;
+    let least = Infinity;
+    const box = viewBox({...camera, centre: [lon, lat]}, size, scale);
+    for (const area of boundaries.areas.dong.search(box)) {
+      const dong = boundaries.dong(area);
+      const distance = Math.hypot(dong.centre[0] - lon, dong.centre[1] - lat);
+      if (distance < least) [nearest, least] = [dong, distance];
+    }
+    if (nearest) return nearest;
+  }
+  return null;
+}
+
+export const provinceOf = (focus: Territory | null) =>
+  focus?.level === 'district' ? focus.province : focus;
+
+/** The zoom at which a territory fills the screen. */
+export const zoomOf = (
+  boundaries: Boundaries,
+  territory: Territory,
+  {size, insets}: Viewport,
+) => frame(territoryShot(boundaries, territory), size, insets).zoom;
+
+/** What the view is of: a district, a province, or (null) the country. */
+export function focusOf(
+  boundaries: Boundaries,
+  viewport: Viewport,
+): Territory | null {
+  const {zoom} = viewport.camera;
+  if (zoom < DISTRICT_ZOOM) return null;
+  const district = dongInView(boundaries, viewport)?.district;
+  if (!district) return null;
+  const isClose =
+    zoom >= CLOSE_ZOOM ||
+    zoom >= zoomOf(boundaries, district, viewport) - EARLY;
+  return isClose ? district : district.province;
+}

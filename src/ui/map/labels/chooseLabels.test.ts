@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+import {cell, codeOf, openStandIn} from '../../../../tests/support/standIn';
+import {toCoverage} from '../../../core/progress/coverage';
+import {fromScreen, middleOf, toScreen} from '../camera';
+import {focusOf} from '../focus';
+import {MAX_LABELS} from './board';
+import {chooseLabels} from './chooseLabels';
+
+const boundaries = openStandIn();
+const PHONE = {width: 390, height: 700};
+const INSETS = {top: 80, bottom: 90};
+const between = (min, max) => fc.double({min, max, noNaN: true});
+const at = n => [cell(n).lon, cell(n).lat];
+
+function look({
+  centre,
+  zoom,
+  walked = [],
+  size = PHONE,
+  language = 'ko',
+  ...rest
+}) {
+  const viewport = {camera: {centre, zoom}, size, insets: INSETS};
+  const boxOf = ({at: position, width, height}) => {
+    const {x, y} = toScreen(position, viewport.camera, size);
+    return {
+      left: x - width / 2,
+      right: x + width / 2,
+      top: y - height / 2,
+      bottom: y + height / 2,
+    };
+  };
+  const middle = fromScreen(middleOf(viewport), viewport.camera, size);
+  const labels = chooseLabels({
+    boundaries,
+    coverage: toCoverage(boundaries, walked.map(codeOf)),
+    language,
+    viewport,
+    focus: focusOf(boundaries, viewport),
+    featured: [],
+    marks: rest.hasWalker ? [middle] : [],
+    ...rest,
+  });
+  return {labels, boxOf, middle};
+}
+
+const overlap = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+const anyView = (minZoom, maxZoom) =>
+  fc.record({
+    centre: fc.tuple(between(126.8, 127.15), between(37.4, 37.75)),
+    zoom: between(minZoom, maxZoom),
+    language: fc.constantFrom('ko', 'en'),
+    hasWalker: fc.boolean(),
+  });
+
+test('no name covers another, the walker or the controls, or leaves the screen', () => {
+  fc.assert(
+    fc.property(anyView(4, 17), view => {
+      const {labels, boxOf, middle} = look(view);
+      const boxes = labels.map(boxOf);
+      const others = view.hasWalker
+        ? [boxOf({at: middle, width: 22, height: 22})]
+        : [];
+      const clashes = boxes.filter((box, index) =>
+        [...others, ...boxes.slice(0, index)].some(other =>
+          overlap(box, other),
+        ),
+      );
+      expect(clashes).toEqual([]);
+      expect(
+        boxes.filter(
+          ({left, right, top, bottom}) =>
+            left < 0 || right > 390 || top < 80 || bottom > 610,
+        ),
+      ).toEqual([]);
+    }),
+    {seed: 1, numRuns: 150},
+  );
+});
+
+test('the dong in view is always named, and the others within themselves', () => {
+  fc.assert(
+    fc.property(anyView(11, 18), view => {
+      const {labels, middle} = look(view);
+      const [first, ...rest] = labels.filter(
+        ({division}) => division.level === 'dong',
+      );
+      expect(first.division).toBe(boundaries.dongAt(...middle));
+      expect(
+        rest.filter(label => boundaries.dongAt(...label.at) !== label.division),
+      ).toEqual([]);
+    }),
+    {seed: 2, numRuns: 150},
+  );
+});
+
+test('a dong whose centre is off the screen is named in its visible part', () => {
+  const corner = [cell(1830).lon + 0.005, cell(1830).lat + 0.005];
+  const {labels} = look({centre: corner, zoom: 16});
+  expect(labels.map(({key}) => key).sort()).toEqual(
+    [1830, 1831, 1890, 1891].map(codeOf),
+  );
+});
+
+test('such a name stays put while the map creeps', () => {
+  const places = [0, 1, 2, 3].map(step => {
+    const {labels} = look({
+      centre: [cell(1830).lon + 0.0045 + step * 1e-5, cell(1830).lat],
+      zoom: 16,
+    });
+    return labels
+      .find(({key}) => key === codeOf(1831))
+      .at.map(axis => axis.toFixed(7))
+      .join();
+  });
+  expect(new Set(places).size).toBeLessThanOrEqual(2);
+});
+
+describe('on a screen with room for hundreds', () => {
+  const wide = {
+    centre: at(1830),
+    zoom: 12.3,
+    size: {width: 1400, height: 1400},
+  };
+
+  test('there are no more names than the cap', () => {
+    expect(look(wide).labels).toHaveLength(MAX_LABELS);
+  });
+
+  test('the unwalked dongs are named first, even far from the middle', () => {
+    const gaps = [1830 - 7, 1830 + 5 * 60 + 6];
+    const walked = Array.from({length: 3558}, (_, index) => index + 1).filter(
+      n => !gaps.includes(n),
+    );
+    const {labels} = look({...wide, walked});
+    expect(
+      labels
+        .slice(1, 3)
+        .map(({key, face}) => [key, face.kind])
+        .sort(),
+    ).toEqual(gaps.map(n => [codeOf(n), 'gap']));
+  });
+
+  test('a featured dong is named, wherever it is', () => {
+    const far = boundaries.dongByCode(codeOf(1830 + 5 * 60 + 7));
+    expect(look(wide).labels.map(({division}) => division)).not.toContain(far);
+    expect(look({...wide, featured: [far]}).labels[1].division).toBe(far);
+  });
+});
+
+test('a district is named with its count, near and far, and says when it is finished', () => {
+  const district = [1826, 1886, 1946].flatMap(first =>
+    [0, 1, 2, 3, 4].map(step => first + step),
+  );
+  const faceAt = (zoom, walked) =>
+    look({centre: at(1888), zoom, walked}).labels.find(
+      ({face}) => face.text === '견본126구',
+    ).face;
+  expect(faceAt(10, district.slice(4))).toMatchObject({
+    count: '11/15',
+    progress: 'started',
+  });
+  expect(faceAt(12, district)).toMatchObject({
+    kind: 'banner',
+    count: '15/15',
+    progress: 'finished',
+  });
+});

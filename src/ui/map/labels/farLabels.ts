@@ -1,0 +1,196 @@
+import type {
+  District,
+  Province,
+  Territory,
+} from '../../../core/boundaries/pack';
+import {clamp, type Point, type Size} from '../camera';
+import {provinceOf} from '../focus';
+import {MAINLAND, remoteIslands} from '../geography';
+import {CITY_ZOOM} from '../zooms';
+import type {Board} from './board';
+import {measure} from './label';
+import {spotsOf, territoryFace, type Scene} from './scene';
+
+/** From here up there is room for "Mapo-gu", not just "Mapo". */
+const FULL_NAME_ZOOM = 9.8;
+/** Below this the provinces are too small to carry their names. */
+const CALLOUT_ZOOM = 5.9;
+const CALLOUT_PITCH = 27;
+const CALLOUT_GAP = 10;
+const MIN_SIDE = 24;
+/** A district outside the province in view needs this much of the screen. */
+const MIN_OUTSIDER_SIDE = 50;
+
+function placeTerritories(
+  scene: Scene,
+  board: Board,
+  territories: Territory[],
+) {
+  const isRoomy = scene.viewport.camera.zoom >= FULL_NAME_ZOOM;
+  for (const territory of territories) {
+    if (board.isFull()) return;
+    const length = isRoomy && territory.level === 'district' ? 'full' : 'short';
+    const {centre, within} = spotsOf(scene, board, territory);
+    board.place({
+      key: territory.code,
+      face: territoryFace(scene, territory, 'territory', length),
+      division: territory,
+      spots: [centre, within],
+    });
+  }
+}
+
+/** The districts of the province in view, and then its neighbours. */
+export function placeDistrictLabels(scene: Scene, board: Board) {
+  const {boundaries, coverage, language, viewport} = scene;
+  const province = provinceOf(scene.focus);
+  const seen = boundaries.areas.district
+    .search(board.box)
+    .map(area => {
+      const {width, height} = board.visibleSize(
+        boundaries.areas.district.box(area),
+      );
+      return {
+        district: boundaries.districts[area]!,
+        side: Math.sqrt(width * height),
+      };
+    })
+    // The smallest have the least choice.
+    .sort((a, b) => a.side - b.side);
+  const largerThan = (least: number) =>
+    seen.filter(({side}) => side >= least).map(({district}) => district);
+  const isInside = (district: District) => district.province === province;
+  const isStarted = (district: District) => coverage.countIn(district) > 0;
+
+  const inside = largerThan(MIN_SIDE).filter(isInside);
+  if (viewport.camera.zoom < CITY_ZOOM) {
+    const others = boundaries.areas.province
+      .search(board.box)
+      .map(area => boundaries.provinces[area]!)
+      .filter(other => other !== province);
+    // Few will fit, so the walker's own come first.
+    placeTerritories(scene, board, [...inside.filter(isStarted), ...others]);
+    placeTerritories(
+      scene,
+      board,
+      inside.filter(each => !isStarted(each)).reverse(),
+    );
+    return;
+  }
+
+  placeTerritories(scene, board, inside);
+  const outside = largerThan(MIN_OUTSIDER_SIDE)
+    .filter(each => !isInside(each))
+    .reverse();
+  placeTerritories(scene, board, outside.filter(isStarted));
+  for (const district of outside.filter(each => !isStarted(each))) {
+    board.place({
+      key: district.code,
+      face: {kind: 'quiet', text: district.names[language].short},
+      division: district,
+      spots: [spotsOf(scene, board, district).centre],
+    });
+  }
+}
+
+export function placeProvinceLabels(scene: Scene, board: Board) {
+  const {boundaries, viewport} = scene;
+  const {provinces} = boundaries;
+  if (viewport.camera.zoom < CALLOUT_ZOOM) {
+    const isWest = ({centre}: Province) => centre[0] < MAINLAND.divide;
+    placeColumn(scene, board, provinces.filter(isWest), 'west');
+    placeColumn(
+      scene,
+      board,
+      provinces.filter(each => !isWest(each)),
+      'east',
+    );
+  } else {
+    const extent = ({area}: Province) => {
+      const [west, south, east, north] = boundaries.areas.province.box(area);
+      return (east - west) * (north - south);
+    };
+    placeTerritories(
+      scene,
+      board,
+      [...provinces].sort((a, b) => extent(a) - extent(b)),
+    );
+  }
+  placeIslands(scene, board);
+}
+
+/** Names stand in the sea, north to south, and leave the land to the dots. */
+function placeColumn(
+  scene: Scene,
+  board: Board,
+  provinces: Province[],
+  side: 'west' | 'east',
+) {
+  const {room} = board;
+  const outward = side === 'west' ? -1 : 1;
+  const shore = board.pointOf([MAINLAND[side], 36]).x + outward * CALLOUT_GAP;
+  const rows = provinces
+    .map(province => ({province, from: board.pointOf(province.centre), y: 0}))
+    .filter(
+      ({from: {x, y}}) =>
+        x > room.left && x < room.right && y > room.top && y < room.bottom,
+    )
+    .sort((a, b) => a.from.y - b.from.y);
+
+  // Pushed apart downwards, lifted back by the average push, and kept in the room.
+  rows.forEach((row, index) => {
+    row.y = Math.max(
+      row.from.y,
+      (rows[index - 1]?.y ?? -Infinity) + CALLOUT_PITCH,
+    );
+  });
+  const lift =
+    rows.reduce((sum, {y, from}) => sum + y - from.y, 0) / rows.length;
+
+  rows.forEach(({province, from, y: pushed}, index) => {
+    const face = territoryFace(scene, province, 'territory', 'short');
+    const half = measure(face).width / 2;
+    const x = clamp(
+      shore + outward * half,
+      room.left + half + 0.5,
+      room.right - half - 0.5,
+    );
+    const y = clamp(
+      pushed - lift,
+      room.top + (index + 0.5) * CALLOUT_PITCH,
+      room.bottom - (rows.length - index - 0.5) * CALLOUT_PITCH,
+    );
+    board.place({
+      key: province.code,
+      face,
+      division: province,
+      spots: [() => [{x, y}]],
+      leader: [from, {x: x - outward * half, y}],
+    });
+  });
+}
+
+/** Each stands above or below its island, so as not to hide it. */
+function placeIslands({boundaries, language}: Scene, board: Board) {
+  const {left, right} = board.room;
+  for (const {names, at, isNamedAbove} of remoteIslands(boundaries)) {
+    const island = board.pointOf(at);
+    if (island.x < left || island.x > right) continue;
+    const beside = ({width}: Size): Point[] =>
+      (isNamedAbove ? [-12, 12, -24, -36] : [12, -12]).flatMap(drop =>
+        [0, width / 2].map(shift => ({
+          x: clamp(
+            island.x + shift,
+            left + width / 2 + 0.5,
+            right - width / 2 - 0.5,
+          ),
+          y: island.y + drop,
+        })),
+      );
+    board.place({
+      key: names.en,
+      face: {kind: 'quiet', text: names[language]},
+      spots: [beside],
+    });
+  }
+}

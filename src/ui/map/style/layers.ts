@@ -1,0 +1,309 @@
+import {colors, mapColors} from '../../lib/theme';
+import {ROOM_ZOOM} from '../dots';
+import {CLOSE_ZOOM, DISTRICT_ZOOM} from '../zooms';
+import {
+  byZoom,
+  growing,
+  isOneOf,
+  rgba,
+  ROUND,
+  type Amount,
+  type Circle,
+  type Colour,
+  type Expression,
+  type Fill,
+  type Line,
+} from './expressions';
+
+// Our own layers. None has a zoom range: a renderer builds such a layer only
+// once the camera is inside it, which leaves blank frames. They switch by opacity.
+
+export type Layer = (Fill | Line | Circle) & {
+  /** Under the base map, over its terrain, or over its landmarks too. */
+  tier: 'ground' | 'areas' | 'marks';
+};
+
+/** Depends on the zoom alone, since only then does it switch within the frame. */
+const between = (from: number, to = 24, opacity = 1) =>
+  ['step', ['zoom'], 0, from, opacity, to, 0] as Expression;
+
+const PROVINCE_VIEW = between(0, DISTRICT_ZOOM);
+const DISTRICT_VIEW = between(DISTRICT_ZOOM, CLOSE_ZOOM);
+const CLOSE_VIEW = between(CLOSE_ZOOM);
+
+/** Every feature has a `kind`, by which the layers pick it. */
+const ofKind = (kinds: string[]) => isOneOf('kind', ...kinds);
+
+const WALKED = ['visited', 'fresh', 'finished'];
+const LAND = ['area', 'outside', 'gap', ...WALKED];
+
+const fill = (
+  id: string,
+  kinds: string[],
+  color: Colour,
+  opacity: Amount,
+): Layer => ({
+  id,
+  type: 'fill',
+  tier: 'areas',
+  filter: ofKind(kinds),
+  paint: {
+    'fill-color': color,
+    'fill-opacity': opacity,
+    'fill-antialias': false,
+  },
+});
+
+const line = (
+  id: string,
+  kinds: string[],
+  [color, width]: [Colour, Amount],
+  opacity: Amount = 1,
+  more?: Line['paint'],
+): Layer => ({
+  id,
+  type: 'line',
+  tier: 'areas',
+  filter: ofKind(kinds),
+  layout: ROUND,
+  paint: {
+    'line-color': color,
+    'line-width': width,
+    'line-opacity': opacity,
+    ...more,
+  },
+});
+
+const circle = (
+  id: string,
+  kinds: string[],
+  [color, radius]: [Colour, Amount],
+  [rimColor, rimWidth]: [string, Amount],
+  opacity: Amount = 1,
+): Layer => ({
+  id,
+  type: 'circle',
+  tier: 'marks',
+  filter: ofKind(kinds),
+  paint: {
+    'circle-color': color,
+    'circle-radius': radius,
+    'circle-opacity': opacity,
+    'circle-stroke-color': rimColor,
+    'circle-stroke-width': rimWidth,
+    'circle-stroke-opacity': opacity,
+  },
+});
+
+const onGround = (layer: Layer): Layer => ({...layer, tier: 'ground'});
+const onTop = (layer: Layer): Layer => ({...layer, tier: 'marks'});
+
+/**
+ * Each level brings its own sea, over the coarser level's coast. Sea and land
+ * arrive together, so land that is still on its way never shows as water.
+ */
+const ground = (level: string, opacity: Amount) =>
+  [
+    fill(`${level}-sea`, ['sea'], colors.water, opacity),
+    fill(`${level}-abroad`, ['abroad'], mapColors.abroad, opacity),
+    fill(`${level}-land`, LAND, colors.land, opacity),
+  ].map(onGround);
+
+const route = (id: string) => [
+  onTop(line(`${id}-line`, ['line'], [colors.ink, byZoom(10, 2, 16, 4.5)])),
+  circle(`${id}-points`, ['points'], [colors.ink, 3], [colors.ink, 0]),
+];
+
+/** As large as the view allows, but never beyond the dot's own room. */
+const dotRadius = (less = 0) =>
+  growing(
+    2,
+    ...[5, 5, 5, 5, 4.6, 4.4, 4.4, 5, 6.5].flatMap((largest, step) => {
+      const zoom = CLOSE_ZOOM - 8 + step;
+      const room: Expression = ['*', ['get', 'room'], 2 ** (zoom - ROOM_ZOOM)];
+      return [zoom, ['max', 0, ['-', ['min', largest, room], less]] as Amount];
+    }),
+  );
+
+const dots = (id: string, opacity: Amount) =>
+  circle(
+    id,
+    WALKED,
+    [
+      ['match', ['get', 'kind'], 'fresh', colors.fresh, colors.accent],
+      dotRadius(),
+    ],
+    [colors.ground, 0],
+    opacity,
+  );
+
+const HOLLOW_RIM = 0.8;
+
+/** A first step shows at once, and a finished place stands clear of a nearly finished one. */
+const tint = (id: string, opacity: Amount) =>
+  fill(
+    id,
+    ['visited', 'finished'],
+    [
+      'interpolate',
+      ['linear'],
+      ['get', 'progress'],
+      0,
+      rgba(mapColors.walked, 0.07),
+      0.99,
+      rgba(mapColors.walked, 0.22),
+      1,
+      rgba(mapColors.walked, 0.38),
+    ],
+    opacity,
+  );
+
+/** The layers of each GeoJSON source. Within a tier, they go from the bottom up. */
+export const SOURCE_LAYERS = {
+  country: [
+    // The coasts abroad are too rough to stay under the base map's streets.
+    onGround(fill('ocean', ['ocean'], colors.water, byZoom(8, 1, 9, 0))),
+    ...ground('province', 1),
+    tint('province-tints', PROVINCE_VIEW),
+    line('province-outlines', LAND, [colors.coast, 0.8], PROVINCE_VIEW),
+    circle(
+      'islets',
+      ['islet'],
+      [colors.land, 2],
+      [mapColors.border, 1],
+      between(0, CLOSE_ZOOM),
+    ),
+  ],
+  districts: [
+    ...ground('district', between(DISTRICT_ZOOM)),
+    onGround(
+      fill('outside', ['outside'], rgba(mapColors.abroad, 0.5), DISTRICT_VIEW),
+    ),
+    tint('district-tints', DISTRICT_VIEW),
+    line(
+      'district-outlines',
+      LAND,
+      [colors.coast, byZoom(7, 0.5, 10, 1)],
+      DISTRICT_VIEW,
+    ),
+    line(
+      'province-borders',
+      ['border'],
+      [colors.coast, byZoom(7, 1, 10, 1.6)],
+      DISTRICT_VIEW,
+    ),
+    line(
+      'province-focus',
+      ['focus'],
+      [mapColors.districtBorder, byZoom(7, 1.1, 10, 1.8)],
+      DISTRICT_VIEW,
+    ),
+    line(
+      'finished-districts',
+      ['finished'],
+      [mapColors.finished, byZoom(7, 0.7, 10, 1.6)],
+      DISTRICT_VIEW,
+    ),
+    circle(
+      'hollow-dots',
+      ['hollow'],
+      [rgba(colors.ground, 0.7), dotRadius(HOLLOW_RIM + 0.3)],
+      [mapColors.hollow, HOLLOW_RIM],
+      between(DISTRICT_ZOOM, CLOSE_ZOOM),
+    ),
+  ],
+  dots: [
+    dots('dots', between(0, CLOSE_ZOOM)),
+    // The dongs' land hides these, so they show only where it has yet to arrive.
+    onGround(dots('waiting-dots', CLOSE_VIEW)),
+  ],
+  dongs: [
+    ...ground('dong', CLOSE_VIEW),
+    fill(
+      'dong-fills',
+      WALKED,
+      [
+        'match',
+        ['get', 'kind'],
+        'fresh',
+        rgba(colors.fresh, 0.9),
+        'finished',
+        rgba(mapColors.walked, 0.88),
+        rgba(mapColors.walked, 0.58),
+      ],
+      // Lighter close up, where the streets beneath matter more.
+      byZoom(CLOSE_ZOOM - 1e-6, 0, CLOSE_ZOOM, 0.62, 13, 0.52, 16, 0.34),
+    ),
+    line(
+      'walked-outlines',
+      WALKED,
+      [colors.ground, byZoom(11, 0.7, 15, 1.8)],
+      CLOSE_VIEW,
+    ),
+    line(
+      'dong-outlines',
+      ['area'],
+      [mapColors.unwalked, byZoom(11, 0.6, 13, 1.3, 16, 2.2)],
+      CLOSE_VIEW,
+    ),
+    line(
+      'district-casings',
+      ['border', 'finishedBorder'],
+      [colors.ground, byZoom(11, 2.8, 15, 6)],
+      CLOSE_VIEW,
+    ),
+    line(
+      'district-borders',
+      ['border'],
+      [mapColors.unwalked, byZoom(11, 1.5, 15, 3.4)],
+      CLOSE_VIEW,
+    ),
+    line(
+      'gap-outlines',
+      ['gap'],
+      [colors.accent, byZoom(11, 1.5, 15, 2.8)],
+      CLOSE_VIEW,
+    ),
+    line(
+      'finished-borders',
+      ['finishedBorder'],
+      [mapColors.finished, byZoom(11, 2.2, 15, 4)],
+      CLOSE_VIEW,
+    ),
+  ],
+  highlights: [
+    line(
+      'district-focus',
+      ['focus'],
+      [mapColors.districtBorder, byZoom(11, 2.2, 15, 3.4)],
+      CLOSE_VIEW,
+    ),
+    fill('next-fill', ['next'], rgba(colors.fresh, 0.14), CLOSE_VIEW),
+    line('next-casing', ['next'], [colors.ground, 6], CLOSE_VIEW),
+    line('next-outline', ['next'], [mapColors.next, 3], CLOSE_VIEW, {
+      'line-dasharray': [1.6, 1.8],
+    }),
+    line('selection-casing', ['selected'], [colors.ground, 6], CLOSE_VIEW),
+    line('selection', ['selected'], [colors.ink, 3], CLOSE_VIEW),
+  ],
+  leaders: [line('leaders', ['line'], [mapColors.leader, 0.7], PROVINCE_VIEW)],
+  route: route('route'),
+  routeTail: route('route-tail'),
+  marks: [
+    circle('route-start', ['start'], [colors.ground, 3.5], [colors.ink, 3]),
+    circle('route-end', ['end'], [colors.ink, 6], [colors.ground, 2]),
+    circle(
+      'walker-halo',
+      ['walker'],
+      [rgba(colors.ink, 0.14), 17],
+      [colors.ink, 0],
+    ),
+    circle('walker', ['walker'], [colors.ink, 8], [colors.ground, 3]),
+  ],
+} satisfies Record<string, Layer[]>;
+
+export type SourceId = keyof typeof SOURCE_LAYERS;
+export const SOURCE_IDS = Object.keys(SOURCE_LAYERS) as SourceId[];
+
+/** No simplifying by the renderer, which would open gaps between neighbours. */
+export const SOURCE_OPTIONS = {tolerance: 0};

@@ -1,0 +1,9 @@
+/** From here up dongs are polygons; below, dots. */
+export const CLOSE_ZOOM = 11;
+/** From here up every dong has its own dot; below, dots that would touch are merged. */
+export const CITY_ZOOM = 8.5;
+/** From here up to the close view the land is drawn by district; below, by province. */
+export const DISTRICT_ZOOM = 6.5;
+
+/** Shapes and dots are made anew at each half zoom. */
+export const halfZoom = (zoom: number) => Math.floor(zoom * 2) / 2;

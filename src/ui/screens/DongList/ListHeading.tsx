@@ -1,0 +1,33 @@
+import {defineMessages} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {Province} from '../../../core/boundaries/pack';
+import type {Coverage} from '../../../core/progress/coverage';
+import {Section} from '../../components/Section';
+import {useServices} from '../../contexts/services';
+import {useFormat} from '../../hooks/useFormat';
+import {useNames} from '../../hooks/useNames';
+import {common} from '../../lib/commonMessages';
+
+const m = defineMessages({
+  country: {id: 'dongList.country', defaultMessage: 'All of Korea'},
+});
+
+export function ListHeading(props: {province?: Province; coverage: Coverage}) {
+  const {province, coverage} = props;
+  const {t} = useFormat();
+  const {nameOf} = useNames();
+  const {boundaries} = useServices();
+  return (
+    <View style={styles.heading}>
+      <Section
+        title={province ? nameOf(province) : t(m.country)}
+        note={t(common.countOfTotal, {
+          count: province ? coverage.countIn(province) : coverage.dongs.size,
+          total: (province ?? boundaries).dongCount,
+        })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({heading: {paddingVertical: 8}});

@@ -1,0 +1,47 @@
+import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {RoundButton} from '../../components/RoundButton';
+import {useFormat} from '../../hooks/useFormat';
+import {common} from '../../lib/commonMessages';
+import {OverlayRow} from '../../map/MapOverlay';
+import {RecentreButton} from '../../map/RecentreButton';
+import {titles} from '../../navigation/titles';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+
+const m = defineMessages({
+  wholeCountry: {id: 'map.wholeCountry', defaultMessage: 'Whole country'},
+});
+
+type Props = {onWholeCountry: () => void; onRecentre?: () => void};
+
+export function Controls({onWholeCountry, onRecentre}: Props) {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {onRecentre && <RecentreButton onPress={onRecentre} />}
+      <OverlayRow>
+        <RoundButton
+          icon="search"
+          label={t(titles.DongList)}
+          onPress={() => navigation.navigate('DongList')}
+        />
+        <Button
+          kind="floating"
+          icon="zoom-out-map"
+          label={t(m.wholeCountry)}
+          onPress={onWholeCountry}
+          style={styles.wholeCountry}
+        />
+        <RoundButton
+          icon="ios-share"
+          label={t(common.share)}
+          onPress={() => navigation.navigate('ShareCard')}
+        />
+      </OverlayRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({wholeCountry: {flexShrink: 1}});

@@ -1,0 +1,51 @@
+import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
+import type {Dong} from '../../../core/boundaries/pack';
+import type {Coverage} from '../../../core/progress/coverage';
+import {Button} from '../../components/Button';
+import {TerritoryProgress} from '../../components/TerritoryProgress';
+import {useLiveWalk} from '../../contexts/liveWalk';
+import {useVisit} from '../../hooks/records/visits';
+import {useFormat} from '../../hooks/useFormat';
+import {TARGET} from '../../lib/theme';
+import {DongCard} from '../../map/DongCard';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+
+const m = defineMessages({
+  openWalk: {id: 'dong.openWalk', defaultMessage: 'View that walk'},
+});
+
+type Props = {dong: Dong; coverage: Coverage; onClose: () => void};
+
+/** A dong's card, with the ways to its district's list and to its first walk. */
+export function SelectedDong({dong, coverage, onClose}: Props) {
+  const {t} = useFormat();
+  const navigation = useAppNavigation();
+  const openWalkId = useLiveWalk(live => live.walk?.id);
+  const walkId = useVisit(dong.code)?.firstWalkId;
+  return (
+    <DongCard dong={dong} onClose={onClose}>
+      <TerritoryProgress
+        territory={dong.district}
+        coverage={coverage}
+        onPress={() =>
+          navigation.navigate('DongList', {territory: dong.district.code})
+        }
+      />
+      {walkId && (
+        <Button
+          kind="secondary"
+          label={t(m.openWalk)}
+          onPress={() =>
+            walkId === openWalkId
+              ? navigation.navigate('ActiveWalk')
+              : navigation.navigate('WalkDetail', {walkId})
+          }
+          style={styles.button}
+        />
+      )}
+    </DongCard>
+  );
+}
+
+const styles = StyleSheet.create({button: {minHeight: TARGET}});
