@@ -2,16 +2,9 @@ const {spawnSync} = require('node:child_process');
 const {getDefaultConfig} = require('expo/metro-config');
 
 // Every bundle passes through here, also those that Gradle and Xcode start.
-const isProduction = [process.env.NODE_ENV, process.env.APP_VARIANT].includes(
-  'production',
-);
 const {status} = spawnSync(
   process.execPath,
-  [
-    require.resolve('tsx/cli'),
-    'scripts/build-boundaries.ts',
-    ...(isProduction ? ['--production'] : []),
-  ],
+  [require.resolve('tsx/cli'), 'scripts/build-boundaries.ts'],
   {cwd: __dirname, stdio: 'inherit'},
 );
 if (status !== 0) throw new Error('The boundary pack could not be built.');

@@ -5,12 +5,11 @@ import {runCommand} from './lib/command';
 
 runCommand(async () => {
   const {values} = parseArgs({
-    options: {offline: {type: 'boolean'}, production: {type: 'boolean'}},
+    options: {offline: {type: 'boolean'}},
   });
   const options = projectPackOptions();
   await ensurePack({
     ...options,
     mayDownload: options.mayDownload && !values.offline,
-    mayStandIn: !values.production,
   });
 });

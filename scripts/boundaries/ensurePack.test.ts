@@ -47,7 +47,7 @@ function setUp(overrides = {}) {
     packFile: `${folder}/dongs.pack`,
     published: {url: 'http://127.0.0.1:1/unused', sha256: ''},
     mayDownload: false,
-    mayStandIn: true,
+    isForStore: false,
     log: jest.fn(),
     ...overrides,
   };
@@ -78,14 +78,13 @@ test('uses the stand-in only until a source turns up, and builds only when stale
   await build();
   expect(pack()).toMatchObject({isStandIn: true, dongCount: 3558});
   expect(logged()).toMatch(/STAND-IN.*BOUNDARY_SOURCE/);
-  await expect(build({mayStandIn: false})).rejects.toThrow('production');
 
   fs.writeFileSync(options.sharedFile, GOOD);
   await build();
   options.log.mockClear();
   await build();
   fs.rmSync(options.sharedFile);
-  await build({mayStandIn: false});
+  await build();
   expect(logged()).toBe('');
   expect(pack().dongCount).toBe(2);
 });
@@ -101,6 +100,33 @@ test('BOUNDARY_SOURCE comes first, and must exist', async () => {
   expect(pack().dongCount).toBe(1);
 });
 
+test('builds again after a stamp file was emptied', async () => {
+  const {options, build, pack} = setUp();
+  fs.writeFileSync(options.sharedFile, GOOD);
+  await build();
+  fs.writeFileSync(`${options.packFile}.json`, '');
+  fs.writeFileSync(options.sharedFile, source(CORE));
+  await build();
+  expect(pack().dongCount).toBe(1);
+});
+
+const corners = (...axes) =>
+  [...axes, ...axes.slice(0, 2)].flatMap((x, index, all) =>
+    index % 2 ? [] : [[127 + x / 10, 37 + all[index + 1] / 10]],
+  );
+
+test('packs a lopsided bow-tie, and a sliver beside a dong', async () => {
+  const {options, build, pack} = setUp();
+  const coordinates = [
+    [corners(3, 3, 4, 4, 5, 5)],
+    [corners(0, 0, 1, 1, 1, 0, 0, 1.00001)],
+  ];
+  const geometry = {type: 'MultiPolygon', coordinates};
+  fs.writeFileSync(options.sharedFile, source({...CORE, geometry}));
+  await build();
+  expect(pack().dongAt(...pack().dong(0).centre).name).toBe('가운데동');
+});
+
 const withRing = ring =>
   source({...CORE, geometry: {type: 'Polygon', coordinates: [ring]}});
 
@@ -111,6 +137,12 @@ test.each([
   ['not a WGS84', withRing(square(953_000, 1_952_000, 100))],
   ['features.0.properties.adm_cd2', source({...CORE, properties: {}})],
   ['no dongs', source()],
+  ['4111100002 has no area', withRing(corners(0, 0, 1, 1, 2, 2))],
+  ['crosses itself', withRing(corners(0, 0, 1, 1, 1, 0, 0, 1))],
+  [
+    'dongs 4111100001 and 4111100002 have the same shape',
+    source({...RING, geometry: CORE.geometry}, CORE),
+  ],
 ])(
   'refuses a source with "%s" and keeps the last pack',
   async (cause, text) => {
@@ -149,6 +181,19 @@ describe('the download', () => {
     fs.rmSync(options.packFile);
     await build();
     expect(requests).toBe(1);
+    expect(pack().dongCount).toBe(2);
+  });
+
+  test('or a named file is all that the store variant takes', async () => {
+    const {options, build, pack} = online(response => response.end(GOOD));
+    fs.writeFileSync(options.sharedFile, source(CORE));
+    await build();
+    const offline = {isForStore: true, mayDownload: false};
+    await expect(build(offline)).rejects.toThrow("publisher's boundaries");
+
+    await build({...offline, namedFile: options.sharedFile});
+    expect(pack().dongCount).toBe(1);
+    await build({isForStore: true});
     expect(pack().dongCount).toBe(2);
   });
 

@@ -8,11 +8,12 @@ import {standInDongs} from './standIn';
 
 export type PackOptions = SourceOptions & {
   packFile: string;
-  mayStandIn: boolean;
 };
 
 /** What a pack was built from. `source` is null for the stand-in. */
 type Stamp = {builder: string; source: string | null; pack: string};
+
+const BUILDER = 'scripts/boundaries';
 
 const HOW_TO_GET_DATA =
   'To get the real ones, run "npm run boundaries" online with EXPO_OFFLINE unset, or set BOUNDARY_SOURCE to the GeoJSON file.';
@@ -24,6 +25,11 @@ const HOW_TO_GET_DATA =
 export async function ensurePack(options: PackOptions): Promise<string | null> {
   const {packFile, log} = options;
   const sourceFile = await findSource(options);
+  if (!sourceFile && options.isForStore) {
+    throw new Error(
+      "The store variant is built only from the publisher's boundaries. Build it online with EXPO_OFFLINE unset, or set BOUNDARY_SOURCE to the GeoJSON file.",
+    );
+  }
   const source = sourceFile && fingerprint(sourceFile);
   const builder = builderFingerprint();
   const stamp = readStamp(packFile);
@@ -33,11 +39,6 @@ export async function ensurePack(options: PackOptions): Promise<string | null> {
     stamp?.builder === builder && (!source || stamp.source === source);
   const isStandIn = !(isFresh ? stamp.source : source);
   if (isStandIn) {
-    if (!options.mayStandIn) {
-      throw new Error(
-        `A production build cannot use the stand-in boundaries. ${HOW_TO_GET_DATA}`,
-      );
-    }
     log(`Using STAND-IN boundaries, a made-up grid. ${HOW_TO_GET_DATA}`);
   }
   if (isFresh) return sourceFile;
@@ -77,12 +78,16 @@ function packFromFile(file: string): Uint8Array {
 
 const stampFile = (packFile: string) => `${packFile}.json`;
 
+/** Null unless there is a pack, with a whole stamp that is its own. */
 function readStamp(packFile: string): Stamp | null {
-  if (![packFile, stampFile(packFile)].every(fs.existsSync)) return null;
-  const stamp = JSON.parse(
-    fs.readFileSync(stampFile(packFile), 'utf8'),
-  ) as Stamp;
-  return stamp.pack === sha256(fs.readFileSync(packFile)) ? stamp : null;
+  try {
+    const stamp = JSON.parse(
+      fs.readFileSync(stampFile(packFile), 'utf8'),
+    ) as Stamp;
+    return stamp.pack === sha256(fs.readFileSync(packFile)) ? stamp : null;
+  } catch {
+    return null;
+  }
 }
 
 function fingerprint(file: string): string {
@@ -93,9 +98,10 @@ function fingerprint(file: string): string {
 function builderFingerprint(): string {
   const files = [
     'src/core/boundaries/format.ts',
-    ...['encodePack', 'ensurePack', 'parseSource', 'standIn', 'topology'].map(
-      name => `scripts/boundaries/${name}.ts`,
-    ),
+    ...fs
+      .readdirSync(projectPath(BUILDER))
+      .filter(name => !name.endsWith('.test.ts'))
+      .map(name => `${BUILDER}/${name}`),
   ];
   return sha256(
     Buffer.concat(files.map(file => fs.readFileSync(projectPath(file)))),

@@ -11,6 +11,8 @@ export type SourceOptions = {
   cacheDir: string;
   published: {url: string; sha256: string};
   mayDownload: boolean;
+  /** The shared file is a reconstruction, which a store release must not use. */
+  isForStore: boolean;
   log: (message: string) => void;
 };
 
@@ -23,7 +25,7 @@ export async function findSource(
     if (fs.existsSync(namedFile)) return path.resolve(namedFile);
     throw new Error(`BOUNDARY_SOURCE names a missing file: ${namedFile}`);
   }
-  if (fs.existsSync(sharedFile)) return sharedFile;
+  if (!options.isForStore && fs.existsSync(sharedFile)) return sharedFile;
 
   const cachedFile = path.join(cacheDir, path.basename(published.url));
   if (fs.existsSync(cachedFile)) {

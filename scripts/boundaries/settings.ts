@@ -18,7 +18,7 @@ export function projectPackOptions(): PackOptions {
     cacheDir: projectPath(path.join('.cache', 'boundaries')),
     published: PUBLISHED,
     mayDownload: !process.env.EXPO_OFFLINE,
-    mayStandIn: true,
+    isForStore: process.env.APP_VARIANT === 'production',
     packFile: PACK_FILE,
     log: message => console.error(message),
   };
