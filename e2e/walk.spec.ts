@@ -31,7 +31,7 @@ test("a walk across a real border, on the browser's own geolocation", async ({
   // In real time, at a brisk walk, from a little way inside the first dong.
   let side = 42;
   async function walkUntilToastOf(place) {
-    const toast = app.text(`First time in ${dongAt(place).names.en.full}`);
+    const toast = app.text(`First time in ${dongAt(place).name}`);
     await expect(async () => {
       await moveTo(offset(CITY_HALL, 0, metres + (side -= 4)));
       await expect(toast).toBeVisible({timeout: 2200});

@@ -10,7 +10,7 @@ import {useFormat} from '../hooks/useFormat';
 import {colors, fonts} from '../lib/theme';
 import {ActiveWalkScreen} from '../screens/ActiveWalk';
 import {BadgesScreen} from '../screens/Badges';
-import {DongListScreen} from '../screens/DongList';
+import {DongListScreen} from '../screens/Map/DongListScreen';
 import {ShareCardScreen} from '../screens/ShareCard';
 import {DeleteAllSheet} from '../screens/sheets/DeleteAllSheet';
 import {DeleteWalkSheet} from '../screens/sheets/DeleteWalkSheet';

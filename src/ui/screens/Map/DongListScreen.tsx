@@ -1,0 +1,1 @@
+export {DongListScreen} from '../DongList';
