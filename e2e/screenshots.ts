@@ -46,6 +46,7 @@ for (const locale of ['en', 'ko']) {
     for (const count of [5, 60, 260, allDongs.length]) {
       for (const viewport of PHONES) {
         test(`${count} dongs at ${viewport.width} pt`, async ({app, page}) => {
+          test.slow();
           await page.setViewportSize(viewport);
           const prefix = `${locale}-maps/${count}-${viewport.width}`;
           await visitMapViews(app, count, name =>

@@ -1,7 +1,10 @@
 import {expect, type Page} from '@playwright/test';
 import type {Map as MapLibre} from 'maplibre-gl';
-import type {Territory} from '../../src/core/boundaries/pack';
+import type {Dong, Territory} from '../../src/core/boundaries/pack';
 import type {LonLat} from '../../src/core/geo';
+
+import type {App} from './app';
+import {oneWalkEach} from './seeds';
 
 type Host = HTMLElement & {renderer: MapLibre};
 
@@ -23,7 +26,7 @@ export function mapOn(page: Page) {
     centre: () =>
       host.evaluate(({renderer}: Host) => renderer.getCenter().toArray()),
 
-    /** The features of a layer that are on screen. */
+    /** The features of a layer that are on screen, whatever its opacity at this zoom. */
     drawn: (layer: string) =>
       host.evaluate(
         ({renderer}: Host, id) =>
@@ -43,6 +46,50 @@ export function mapOn(page: Page) {
             .length > 0,
         [layer, place] as const,
       ),
+
+    /**
+     * Takes the camera through these zooms, one a frame as in a pinch, and gives
+     * the colour at each place in every frame drawn. Off screen it is null.
+     */
+    film: (places: LonLat[], zooms: number[] = []) =>
+      host.evaluate(
+        async ({renderer}: Host, [all, path]) => {
+          const canvas = renderer.getCanvas();
+          const gl = canvas.getContext('webgl2')!;
+          const frames: {zoom: number; colours: (number[] | null)[]}[] = [];
+          const reading = renderer.on('render', () => {
+            const {width, height} = canvas;
+            const pixels = new Uint8Array(width * height * 4);
+            gl.readPixels(
+              0,
+              0,
+              width,
+              height,
+              gl.RGBA,
+              gl.UNSIGNED_BYTE,
+              pixels,
+            );
+            const colours = all.map(place => {
+              const {x, y} = renderer.project(place).mult(devicePixelRatio);
+              if (x < 0 || x >= width || y < 1 || y >= height) return null;
+              const at = (Math.floor(height - y) * width + Math.floor(x)) * 4;
+              return Array.from(pixels.subarray(at, at + 3));
+            });
+            frames.push({zoom: renderer.getZoom(), colours});
+          });
+          for (const zoom of [renderer.getZoom(), ...path]) {
+            renderer.jumpTo({zoom}, {originalEvent: new Event('wheel')});
+            renderer.triggerRepaint();
+            await renderer.once('render');
+          }
+          reading.unsubscribe();
+          return frames;
+        },
+        [places, zooms] as const,
+      ),
+
+    colourAt: async (place: LonLat) =>
+      (await map.film([place]))[0]!.colours[0]!,
 
     /** The names on screen, each with its box on the page. */
     labels: () =>
@@ -94,3 +141,20 @@ export function mapOn(page: Page) {
   };
   return map;
 }
+
+/** Opens the Map tab for someone who has walked these dongs, the last one yesterday. */
+export async function openMap(app: App, dongs: Dong[] = []) {
+  if (dongs.length) await app.seed(oneWalkEach(dongs));
+  await app.openWithGps();
+  await app.tab('title.map');
+  const map = mapOn(app.page);
+  await map.settled();
+  return map;
+}
+
+export const codesOf = (all: {code: string}[]) =>
+  [...new Set(all.map(({code}) => code))].sort();
+
+/** A dot or a filled dong, and not just a tint. */
+export const isWalked = ([red, green]: number[]) => red! - green! > 35;
+export const isWater = ([red, , blue]: number[]) => blue! - red! > 15;

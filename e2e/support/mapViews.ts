@@ -1,13 +1,12 @@
 import {expect} from '@playwright/test';
 import {placeOf} from '../../tests/support/paths';
 import {boundaries, type App} from './app';
-import {mapOn} from './map';
+import {openMap} from './map';
 import {
   allDongs,
   districtNamed,
   dongNamed,
   fromMangwon,
-  oneWalkEach,
   throughStreets,
 } from './seeds';
 
@@ -18,14 +17,13 @@ export async function visitMapViews(
   at: (name: string) => Promise<void>,
 ) {
   const {page} = app;
-  const map = mapOn(page);
+  const map = await openMap(
+    app,
+    count < allDongs.length ? fromMangwon(count) : allDongs,
+  );
   const atMap = (name: string) => map.settled().then(() => at(name));
   const mapo = districtNamed('마포구');
 
-  const dongs = count < allDongs.length ? fromMangwon(count) : allDongs;
-  await app.seed(oneWalkEach(dongs));
-  await app.openWithGps();
-  await app.tab('title.map');
   await atMap('opening');
   await app.press('map.wholeCountry');
   await atMap('country');
@@ -57,8 +55,10 @@ export async function visitMapViews(
   await app.feed(() => path.slice(0, crossing - 8));
   await expect(page.getByRole('status')).toHaveCount(0);
   await atMap('walk');
-  await app.feed(() => path.slice(crossing - 8));
-  await atMap('walk-toast');
+  await app.feed(() => path.slice(crossing - 8, crossing + 3));
+  await at('walk-toast');
+  await app.feed(() => path.slice(crossing + 3));
+  await expect(page.getByRole('status')).toHaveCount(0);
   await app.press('activeWalk.pause');
   await atMap('walk-paused');
   await app.endWalk();

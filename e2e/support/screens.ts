@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {demoRoute} from '../../src/device/demo/route';
 import {fixAt, offset, stroll} from '../../tests/support/paths';
-import {boundaries, type App} from './app';
+import type {App} from './app';
 import {mapOn} from './map';
 import {CITY_HALL, season} from './seeds';
 
@@ -56,7 +56,7 @@ export async function visitEveryScreen(
   await app.text(app.say('title.badges')).click();
   await expect(app.text(app.say('badges.milestones'))).toBeVisible();
   await at('badges');
-  await app.text(boundaries.provinces[0]!.name).click();
+  await app.text(/^(Seoul|서울특별시)$/).click();
   await page.mouse.wheel(0, 600);
   await at('badges-province');
   await app.press('title.back');

@@ -21,6 +21,20 @@ const MIN_SIDE = 24;
 /** A district outside the province in view needs this much of the screen. */
 const MIN_OUTSIDER_SIDE = 50;
 
+/** A last resort: so near its centre that it still reads as that place's name. */
+const NUDGES = [6, 12].flatMap(step =>
+  [
+    [0, -1],
+    [0, 1],
+    [-1, 0],
+    [1, 0],
+    [-1, -1],
+    [1, -1],
+    [-1, 1],
+    [1, 1],
+  ].map(way => way.map(axis => axis * step)),
+);
+
 function placeTerritories(
   scene: Scene,
   board: Board,
@@ -31,11 +45,16 @@ function placeTerritories(
     if (board.isFull()) return;
     const length = isRoomy && territory.level === 'district' ? 'full' : 'short';
     const {centre, within} = spotsOf(scene, board, territory);
+    const {x, y} = board.pointOf(territory.centre);
     board.place({
       key: territory.code,
       face: territoryFace(scene, territory, 'territory', length),
       division: territory,
-      spots: [centre, within],
+      spots: [
+        centre,
+        within,
+        () => NUDGES.map(([east, south]) => ({x: x + east!, y: y + south!})),
+      ],
     });
   }
 }
@@ -78,7 +97,14 @@ export function placeDistrictLabels(scene: Scene, board: Board) {
     return;
   }
 
-  placeTerritories(scene, board, inside);
+  // Whatever else is left out, not the district that the walker is closest to finishing.
+  const left = (district: District) =>
+    district.dongCount - coverage.countIn(district);
+  const nearlyDone = inside
+    .filter(district => isStarted(district) && left(district) > 0)
+    .sort((a, b) => left(a) - left(b))
+    .slice(0, 1);
+  placeTerritories(scene, board, [...new Set([...nearlyDone, ...inside])]);
   const outside = largerThan(MIN_OUTSIDER_SIDE)
     .filter(each => !isInside(each))
     .reverse();
