@@ -62,7 +62,16 @@ function inLife(
     if (walk.state === 'ended') return [];
     if (event.kind === 'end') return [end(walk, walk.timeline, event.at)];
     if (event.kind !== 'resume') return [];
-    return [resume(walk, afterPause(walk.timeline, reading))];
+    return [
+      resume(
+        walk,
+        afterPause(
+          walk.timeline,
+          walk.state === 'paused' ? before : null,
+          reading,
+        ),
+      ),
+    ];
   }
 
   const witness = event.kind === 'fixes' ? witnessOf(walk, event.fixes) : null;

@@ -49,7 +49,7 @@ export function advance(
   const agree = Math.abs(byWall - bySteady) <= TOLERANCE_MS;
   const least = agree ? Math.max(now, byWall) : bySteady;
   const mayHaveSlept =
-    (reading.wakeId === null || reading.wakeId !== before.wakeId) &&
+    !wasAwakeSince(before, reading) &&
     byWall - least <= MAX_SLEEP_MS &&
     !(
       witness?.isNextStep &&
@@ -68,6 +68,16 @@ export function advance(
   return {now: next, skewMs: reading.wall - next, doubtMs: most - next};
 }
 
-/** After a pause, dates follow the phone's clock again, but never run backwards. */
-export const afterPause = ({now, skewMs}: Timeline, {wall}: ClockReading) =>
-  timelineAt(Math.max(now, wall, wall - skewMs), wall);
+const wasAwakeSince = (before: ClockReading | null, {wakeId}: ClockReading) =>
+  wakeId !== null && wakeId === before?.wakeId;
+
+/** A pause can last for days, so the phone's clock is believed unless it was seen to step. */
+export function afterPause(
+  timeline: Timeline,
+  before: ClockReading | null,
+  reading: ClockReading,
+) {
+  if (wasAwakeSince(before, reading)) return advance(timeline, before, reading);
+  const {wall} = reading;
+  return timelineAt(Math.max(timeline.now, wall, wall - timeline.skewMs), wall);
+}

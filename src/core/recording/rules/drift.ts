@@ -14,11 +14,14 @@ const PROMISING_MPS = 0.6;
 const PROMISING_FOR_MS = 45_000;
 /** The part of a stride that shows the walker coming to a stop or leaving it. */
 const MIN_EDGE_STRIDES = 0.3;
+const LONG_STAND_S = 150;
+const MAX_FLUKE_ROAMS = 1.6;
 
 export type Headway = 'made' | 'likely' | 'none';
 
 export function findHeadway(hops: Hop[]): Headway[] {
   const own = hops.map((_, at) => headwayAt(hops, at));
+  dropFlukes(hops, own);
   return own.map((headway, at) => {
     const {isBreak, metres, to} = hops[at]!;
     const isEdge =
@@ -28,6 +31,31 @@ export function findHeadway(hops: Hop[]): Headway[] {
       (own[at - 1] === 'made' || own[at + 1] === 'made');
     return isEdge ? 'made' : headway;
   });
+}
+
+/** In hours of standing, the position does roam far now and then. */
+function dropFlukes(hops: Hop[], headway: Headway[]) {
+  const standsFrom = (at: number, direction: 1 | -1) => {
+    let seconds = 0;
+    for (; headway[at] === 'none' && seconds < LONG_STAND_S; at += direction) {
+      seconds += hops[at]!.seconds;
+    }
+    return seconds >= LONG_STAND_S;
+  };
+
+  for (let first = 1; first < hops.length; first++) {
+    if (headway[first] === 'none' || !standsFrom(first - 1, -1)) continue;
+    const origin = hops[first]!.from;
+    let end = first;
+    while (
+      headway[end] !== 'none' &&
+      end < hops.length &&
+      roughMetres(origin, hops[end]!.to) < origin.roamM * MAX_FLUKE_ROAMS
+    ) {
+      end++;
+    }
+    if (standsFrom(end, 1)) headway.fill('none', first, end);
+  }
 }
 
 function headwayAt(hops: Hop[], at: number): Headway {

@@ -85,7 +85,7 @@ function walks(evidence: Evidence): Proof[] {
       if (isMoving && !hop!.isBridge) metres += hop!.metres;
       continue;
     }
-    if (metres >= WALKING_HINT_M) {
+    if (metres >= Math.max(WALKING_HINT_M, hops[at - 1]?.to.roamM ?? 0)) {
       const strength = metres >= WALKING_PROOF_M ? 'proof' : 'hint';
       found.push({first, end: at, strength});
     }

@@ -1,1 +1,0 @@
-export {DongListScreen} from '../DongList';
