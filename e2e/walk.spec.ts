@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import fs from 'node:fs';
 import {DOUBLE_TAP} from '../src/ui/lib/doubleTap';
 import {offset, stroll} from '../tests/support/paths';
 import {boundaries, test} from './support/app';
@@ -31,7 +32,7 @@ test("a walk across a real border, on the browser's own geolocation", async ({
   // In real time, at a brisk walk, from a little way inside the first dong.
   let side = 42;
   async function walkUntilToastOf(place) {
-    const toast = app.text(`First time in ${dongAt(place).name}`);
+    const toast = app.text(`First time in ${dongAt(place).names.en.full}`);
     await expect(async () => {
       await moveTo(offset(CITY_HALL, 0, metres + (side -= 4)));
       await expect(toast).toBeVisible({timeout: 2200});
@@ -131,7 +132,11 @@ test('a memo and photos survive a reload, and Delete all removes them', async ({
     await chooser
   ).setFiles([
     {name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no')},
-    {name: 'good.png', mimeType: 'image/png', buffer: await page.screenshot()},
+    {
+      name: 'good.png',
+      mimeType: 'image/png',
+      buffer: fs.readFileSync('assets/icon-mark.png'),
+    },
   ]);
   await expect(app.text('1 photo could not be added.')).toBeVisible();
 
@@ -140,7 +145,13 @@ test('a memo and photos survive a reload, and Delete all removes them', async ({
   await expect(page.getByRole('textbox')).toHaveValue('벚꽃 👨‍👩‍👧 <b>길</b>');
   const image = page.getByRole('button', {name: 'Photo 1'}).locator('img');
   await image.scrollIntoViewIfNeeded();
-  await expect(image).toHaveJSProperty('naturalWidth', 390);
+  await expect(image).toHaveJSProperty('naturalWidth', 1024);
+  const cornerOpacity = await image.evaluate(element => {
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+    canvas.drawImage(element, 0, 0);
+    return canvas.getImageData(0, 0, 1, 1).data[3];
+  });
+  expect(cornerOpacity).toBe(0);
   expect([await storedPhotos(), await filesHoldMemo()]).toEqual([1, true]);
 
   await app.press('title.back');

@@ -30,6 +30,7 @@ export const resetAlbum = () => Object.assign(album, FRESH);
 const copyPicks = () => ({
   assets: album.picks.map(image => ({
     uri: writeTemporary('ImagePicker', image),
+    mimeType: image.includes('transparent') ? 'image/png' : 'image/jpeg',
   })),
 });
 
@@ -74,5 +75,5 @@ function manipulate(uri) {
 
 export const imageManipulator = {
   ImageManipulator: {manipulate},
-  SaveFormat: {JPEG: 'jpeg'},
+  SaveFormat: {JPEG: 'jpeg', PNG: 'png'},
 };

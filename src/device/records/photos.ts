@@ -12,6 +12,7 @@ import {
   pickPhotos,
   shrinkPhoto,
   type PhotoOrigin,
+  type Picked,
 } from '../photos/picker';
 import type {Services} from '../services';
 
@@ -82,24 +83,25 @@ const hasWalk = async ({db}: Services, walkId: string) =>
 async function copyAllIn(
   services: Services,
   walkId: string,
-  uris: string[],
+  picked: Picked[],
   onEach?: () => void,
 ): Promise<PhotosAdded> {
   const room = await roomIn(services, walkId);
   let failed = 0;
-  for (const uri of uris.slice(0, room)) {
-    await copyIn(services, walkId, uri).then(onEach, () => failed++);
+  for (const image of picked.slice(0, room)) {
+    await copyIn(services, walkId, image).then(onEach, () => failed++);
   }
   // Photos for a walk that was deleted meanwhile are no loss.
   if (!(await hasWalk(services, walkId))) failed = 0;
   // Some pickers ignore the limit.
-  return {failed, isOverLimit: uris.length > room};
+  return {failed, isOverLimit: picked.length > room};
 }
 
-async function copyIn(services: Services, walkId: string, uri: string) {
+async function copyIn(services: Services, walkId: string, image: Picked) {
   const {db, photos, clock, newId} = services;
   const id = newId();
-  const photo = {id, fileName: `${id}.jpg`};
-  await photos.keep(await shrinkPhoto(uri), photo.fileName);
+  const {uri, extension} = await shrinkPhoto(image);
+  const photo = {id, fileName: `${id}.${extension}`};
+  await photos.keep(uri, photo.fileName);
   await db.write(sql => addPhoto(sql, walkId, photo, clock.now()));
 }

@@ -36,5 +36,5 @@ export function PhotoScreen({route, navigation}: ScreenProps<'Photo'>) {
 }
 
 const styles = StyleSheet.create({
-  photo: {flex: 1, backgroundColor: colors.ink},
+  photo: {flex: 1, backgroundColor: colors.panel},
 });
