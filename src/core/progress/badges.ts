@@ -21,17 +21,19 @@ export const MILESTONE_BADGES: Badge[] = [
   {kind: 'streak', goal: STREAK_DAYS},
 ];
 
-export function provinceBadges(boundaries: Boundaries, province: Province) {
-  return [
-    {kind: 'province', place: province} as Badge,
-    ...boundaries.districts
-      .filter(district => district.province === province)
-      .flatMap((place): Badge[] => [
-        {kind: 'half', place},
-        {kind: 'complete', place},
-      ]),
-  ];
-}
+/** The province's own, and then each district's two. */
+export const provinceBadges = (
+  boundaries: Boundaries,
+  province: Province,
+): Badge[] => [
+  {kind: 'province', place: province},
+  ...boundaries.districts
+    .filter(district => district.province === province)
+    .flatMap((place): Badge[] => [
+      {kind: 'half', place},
+      {kind: 'complete', place},
+    ]),
+];
 
 /** When each earned badge was earned, by id. */
 export async function readAwards(sql: Sql): Promise<Record<string, number>> {
@@ -91,7 +93,7 @@ async function awardForDistance(sql: Sql, award: Award) {
       `SELECT at FROM (
          SELECT ended_at AS at, sum(distance_m) OVER (ORDER BY ${WALK_ORDER}) AS total
          FROM walks WHERE state = 'ended'
-       ) WHERE total >= ? LIMIT 1`,
+       ) WHERE round(total) >= ? LIMIT 1`,
       goal * 1000,
     );
     if (walk) award({kind: 'distance', goal}, walk.at);
@@ -99,8 +101,8 @@ async function awardForDistance(sql: Sql, award: Award) {
 }
 
 /** The days that count for a streak. A walk with no distance counts where it began. */
-const STREAK_DAYS_SQL = `
-  SELECT CAST(julianday(day) AS INTEGER) AS number, min(ended_at) AS at
+export const SELECT_WALKED_DAYS = `
+  SELECT day, CAST(julianday(day) AS INTEGER) AS number, min(ended_at) AS at
   FROM walk_days JOIN walks ON key = walk
   WHERE walk_days.distance_m > 0 OR (walks.distance_m = 0 AND day = date(started_local))
   GROUP BY day`;
@@ -110,7 +112,7 @@ async function awardForStreak(sql: Sql, award: Award) {
   const [first] = await sql.query<{at: number}>(
     `SELECT at FROM (
        SELECT count(*) OVER run AS length, max(at) OVER run AS at
-       FROM (${STREAK_DAYS_SQL})
+       FROM (${SELECT_WALKED_DAYS})
        WINDOW run AS (ORDER BY number RANGE ${STREAK_DAYS - 1} PRECEDING)
      ) WHERE length = ${STREAK_DAYS} ORDER BY at LIMIT 1`,
   );

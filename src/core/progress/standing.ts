@@ -1,0 +1,70 @@
+import {subDays} from 'date-fns/subDays';
+import type {Boundaries} from '../boundaries/pack';
+import type {Sql} from '../storage/database';
+import {SELECT_WALKED_DAYS, type Badge} from './badges';
+import {toCoverage, type Coverage} from './coverage';
+import {localDay} from './stats';
+
+/** What the ended walks amount to, in the terms that badges ask for. */
+export type Standing = {
+  coverage: Coverage;
+  distanceM: number;
+  streakDays: number;
+};
+
+export async function readStanding(
+  sql: Sql,
+  boundaries: Boundaries,
+  now: number,
+): Promise<Standing> {
+  const visits = await sql.query<{dong: string}>(
+    `SELECT dong FROM visits WHERE walk NOT IN (SELECT key FROM walks WHERE state <> 'ended')`,
+  );
+  const [total] = await sql.query<{metres: number}>(
+    'SELECT total(distance_m) AS metres FROM walk_days',
+  );
+  const days = await sql.query<{day: string}>(
+    `${SELECT_WALKED_DAYS} ORDER BY day DESC LIMIT 8`,
+  );
+
+  // A streak is still alive if its last day was yesterday.
+  const isWalked = (daysAgo: number) =>
+    days.some(({day}) => day === localDay(subDays(now, daysAgo)));
+  const first = isWalked(0) ? 0 : 1;
+  let streakDays = 0;
+  while (isWalked(first + streakDays)) streakDays++;
+
+  return {
+    coverage: toCoverage(
+      boundaries,
+      visits.map(({dong}) => dong),
+    ),
+    distanceM: Math.round(total!.metres),
+    streakDays,
+  };
+}
+
+/** How far off a badge is: in metres, days or dongs, by its kind. */
+export function shortfallOf(
+  badge: Badge,
+  {coverage, distanceM, streakDays}: Standing,
+): number {
+  switch (badge.kind) {
+    case 'distance':
+      return badge.goal * 1000 - distanceM;
+    case 'streak':
+      return badge.goal - streakDays;
+    case 'dongs':
+      return badge.goal - coverage.dongs.size;
+    case 'province':
+      return 1 - coverage.countIn(badge.place);
+    case 'half':
+      return (
+        Math.floor(badge.place.dongCount / 2) +
+        1 -
+        coverage.countIn(badge.place)
+      );
+    case 'complete':
+      return badge.place.dongCount - coverage.countIn(badge.place);
+  }
+}
