@@ -47,8 +47,8 @@ test('2. Permission denied', async ({app, context}) => {
 test('3. First-visit toast', async ({app}) => {
   await begin(app);
   await app.feed(t => stroll(CITY_HALL, t, 4));
-  await expect(app.text('First time in 명동')).toBeVisible();
-  await expect(app.text('First time in 명동')).toBeHidden();
+  await expect(app.text('First time in Myeong-dong')).toBeVisible();
+  await expect(app.text('First time in Myeong-dong')).toBeHidden();
   expect((await finishAndExport(app)).dongVisits).toMatchObject([
     {dongCode: '1114055000'},
   ]);

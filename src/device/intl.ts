@@ -2,9 +2,8 @@ import {getLocales, type Locale} from 'expo-localization';
 import {createIntl, type IntlShape} from 'react-intl';
 import shared from '../../messages/ko.json';
 import map from '../../messages/ko.map.json';
-import phone from '../../messages/ko.phone.json';
 
-const korean = {...shared, ...map, ...phone};
+const korean = {...shared, ...map};
 
 /** The first of the phone's languages that the app speaks, or else English. */
 export function phoneIntl(locales: Locale[] = getLocales()): IntlShape {

@@ -141,7 +141,9 @@ test('9. Delete recomputes', async () => {
   expect(screen.getByText('0 / 3,558 dongs')).toBeOnTheScreen();
   await openTab('Stats');
   await press(/Badges/);
-  expect(screen.getByLabelText('10 dongs, Locked')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('10 dongs, Locked, 10 dongs to go'),
+  ).toBeOnTheScreen();
 });
 
 test('10. Share card', async () => {

@@ -75,7 +75,7 @@ test('the walker gets in, and exports to another drive', async () => {
   await press('Close');
 
   files.pickedFolder = elsewhere();
-  await press('Save export to a folder');
+  await press('Save to a folder instead');
   expect(screen.getByText('The export is saved.')).toBeOnTheScreen();
   const [name] = fs.readdirSync(files.pickedFolder);
   const {walks} = JSON.parse(fs.readFileSync(`${files.pickedFolder}/${name}`));

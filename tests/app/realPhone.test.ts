@@ -320,7 +320,7 @@ describe('the signal', () => {
   test('says what End would save after a ride', async () => {
     await startWalk();
     await walk(stroll(cell(1), T0, 3, {stepM: 1000, stepMs: 30_000}));
-    const after = stroll(offset(cell(1), 2000), T0 + 70_000, 21, {stepM: 11});
+    const after = stroll(offset(cell(1), 2000), T0 + 70_000, 21, {stepM: 11.5});
     await walk(after.slice(0, 4));
     expect(
       screen.getByText('Not counting until you walk on'),

@@ -112,24 +112,3 @@ export async function cutWalk(
   );
   await finishWalk(sql, boundaries, key);
 }
-
-/** A shorter segment may be drift, unless it enters a dong. */
-const MIN_WALKED_M = 60;
-
-/** When the walker was last really under way, or null if they never were. */
-export function lastWalkedAt(route: TrackPoint[]): number | null {
-  const dongs = new Set([null, route[0]?.dongCode]);
-  let walkedAt: number | null = null;
-  let metres = 0;
-  route.forEach((point, index) => {
-    const before = route[index - 1];
-    metres =
-      before?.segment === point.segment
-        ? metres + metresBetween(before, point)
-        : 0;
-    if (metres >= MIN_WALKED_M || !dongs.has(point.dongCode))
-      walkedAt = point.t;
-    dongs.add(point.dongCode);
-  });
-  return walkedAt;
-}

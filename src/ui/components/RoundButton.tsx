@@ -9,14 +9,22 @@ type Props = {
   onPress: () => void;
   /** With no disc of its own, for headers and cards. */
   isFlat?: boolean;
+  isRepeatable?: boolean;
 };
 
-export function RoundButton({icon, label, onPress, isFlat}: Props) {
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+  isFlat,
+  isRepeatable,
+}: Props) {
   return (
     <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       style={state => [
         styles.button,
         !isFlat && floating,

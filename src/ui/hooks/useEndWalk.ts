@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {endWalk} from '../../device/records/deletion';
 import {useServices} from '../contexts/services';
 import {common} from '../lib/commonMessages';
 import {
@@ -9,11 +10,11 @@ import {useFailureSheet} from './useFailureSheet';
 
 /** Ends the open walk and shows its summary. Home reports one that is not saved yet. */
 export function useEndWalk(walkId: string) {
-  const {recorder} = useServices();
+  const services = useServices();
   const navigation = useAppNavigation();
   const openAboveTabs = useOpenAboveTabs();
   return useMutation({
-    mutationFn: () => recorder.end(),
+    mutationFn: (at?: number) => endWalk(services, at),
     onSuccess: outcome =>
       outcome === 'saved'
         ? openAboveTabs('WalkSummary', {walkId})

@@ -1,5 +1,6 @@
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {localDay} from '../../core/progress/stats';
+import {wallClockAt, type WalkSpan} from '../../core/storage/walks';
 
 type Values = Record<string, string | number>;
 
@@ -23,17 +24,44 @@ export function useFormat() {
     t: (message: MessageDescriptor, values?: Values) =>
       intl.formatMessage(message, values),
     number: (value: number) => intl.formatNumber(value),
-    km: (metres: number) => `${fixed(metres / 1000, 2)}\u00A0km`,
+    /** Rounded down, so that it never shows a distance that has not been walked. */
+    km: (metres: number) => {
+      const digits = metres < 1e6 ? 2 : 0;
+      const shown = Math.floor(Math.round(metres) / 10 ** (3 - digits));
+      return `${fixed(shown / 10 ** digits, digits)}\u00A0km`;
+    },
     percent: (value: number) => `${fixed(value, 1)}%`,
     duration,
     day,
     date: (at: number) => day(localDay(at), DATE),
+    month: (startedLocal: string) =>
+      wallClock(startedLocal, {year: 'numeric', month: 'long'}),
+    dayAndTime: (startedLocal: string) =>
+      wallClock(startedLocal, {
+        weekday: 'short',
+        month: 'short',
+        day: 'numeric',
+        ...TIME,
+      }),
+    time: (at: number) => wallClock(wallClockAt(at), TIME),
+    /** To the second, by the wall clock of a walk. On a later day, with the date. */
+    exactTime: (at: number, {startedAt, utcOffsetMs}: WalkSpan) => {
+      const dayOf = (time: number) => Math.floor((time + utcOffsetMs) / DAY_MS);
+      return intl.formatDate(at + utcOffsetMs, {
+        ...(dayOf(at) !== dayOf(startedAt) && {month: 'short', day: 'numeric'}),
+        ...TIME,
+        second: '2-digit',
+        timeZone: 'UTC',
+      });
+    },
     dateTime: (startedLocal: string) =>
-      wallClock(startedLocal, {...DATE, hour: 'numeric', minute: '2-digit'}),
+      wallClock(startedLocal, {...DATE, ...TIME}),
   };
 }
 
 const DATE = {year: 'numeric', month: 'short', day: 'numeric'} as const;
+const TIME = {hour: 'numeric', minute: '2-digit'} as const;
+const DAY_MS = 86_400_000;
 
 /** h:mm:ss */
 function duration(seconds: number): string {

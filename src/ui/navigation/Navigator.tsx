@@ -10,8 +10,10 @@ import {useFormat} from '../hooks/useFormat';
 import {colors, fonts} from '../lib/theme';
 import {ActiveWalkScreen} from '../screens/ActiveWalk';
 import {BadgesScreen} from '../screens/Badges';
-import {DongListScreen} from '../screens/Map/DongListScreen';
+import {CutWalkScreen} from '../screens/CutWalk';
+import {DongListScreen} from '../screens/DongList';
 import {ShareCardScreen} from '../screens/ShareCard';
+import {ConfirmCutSheet} from '../screens/sheets/ConfirmCutSheet';
 import {DeleteAllSheet} from '../screens/sheets/DeleteAllSheet';
 import {DeleteWalkSheet} from '../screens/sheets/DeleteWalkSheet';
 import {EndWalkSheet} from '../screens/sheets/EndWalkSheet';
@@ -92,6 +94,7 @@ export function Navigator() {
             ),
           })}
         >
+          <Stack.Screen name="CutWalk" component={CutWalkScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} />
           <Stack.Screen name="DongList" component={DongListScreen} />
           <Stack.Screen name="ShareCard" component={ShareCardScreen} />
@@ -107,6 +110,7 @@ export function Navigator() {
           <Stack.Screen name="ResumeWalk" component={ResumeWalkSheet} />
           <Stack.Screen name="EndWalk" component={EndWalkSheet} />
           <Stack.Screen name="DeleteWalk" component={DeleteWalkSheet} />
+          <Stack.Screen name="ConfirmCut" component={ConfirmCutSheet} />
           <Stack.Screen name="RemovePhoto" component={RemovePhotoSheet} />
           <Stack.Screen name="UnsavedMemo" component={UnsavedMemoSheet} />
           <Stack.Screen name="DeleteAll" component={DeleteAllSheet} />

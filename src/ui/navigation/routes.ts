@@ -1,5 +1,10 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Cut} from '../../core/progress/cut';
 import type {Photo} from '../../core/storage/photos';
 import type {LocationObstacle} from '../../device/location/types';
 import type {DongListParams, MapParams} from './mapRoutes';
@@ -11,7 +16,7 @@ export type TabRoutes = {
   Map: MapParams;
   Stats: undefined;
   Shop: undefined;
-  Settings: undefined;
+  Settings: {hasDeletedAll: boolean} | undefined;
 };
 
 export type Routes = {
@@ -19,6 +24,7 @@ export type Routes = {
   ActiveWalk: undefined;
   WalkSummary: {walkId: string};
   WalkDetail: {walkId: string};
+  CutWalk: {walkId: string};
   Photo: {walkId: string; photo: Photo & {uri: string}};
   DongList: DongListParams;
   ShareCard: undefined;
@@ -30,6 +36,7 @@ export type Routes = {
   ResumeWalk: {walkId: string};
   EndWalk: {walkId: string};
   DeleteWalk: {walkId: string};
+  ConfirmCut: {walkId: string; cut: Cut};
   RemovePhoto: {walkId: string; photo: Photo};
   UnsavedMemo: {reason: string};
   DeleteAll: undefined;
@@ -39,4 +46,9 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
+>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
 >;

@@ -8,6 +8,7 @@ export const titles = defineMessages({
   Settings: {id: 'title.settings', defaultMessage: 'Settings'},
   WalkSummary: {id: 'title.walkSummary', defaultMessage: 'Walk summary'},
   WalkDetail: {id: 'title.walkDetail', defaultMessage: 'Walk'},
+  CutWalk: {id: 'title.cutWalk', defaultMessage: 'Cut a stretch out'},
   Photo: {id: 'title.photo', defaultMessage: 'Photo'},
   DongList: {id: 'title.dongList', defaultMessage: 'Dong list'},
   ShareCard: {id: 'title.shareCard', defaultMessage: 'Share card'},

@@ -5,22 +5,26 @@ import {common} from '../../lib/commonMessages';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useFailureSheet} from '../useFailureSheet';
 
-/** Runs a deletion, then returns to the tabs. */
-function useDeletion(mutationFn: () => Promise<void>) {
+export function useDeleteWalk(walkId: string) {
+  const services = useServices();
   const navigation = useAppNavigation();
   return useMutation({
-    mutationFn,
+    mutationFn: () => eraseWalk(services, walkId),
     onSuccess: () => navigation.popToTop(),
     onError: useFailureSheet(common.deleteFailed),
   });
 }
 
-export function useDeleteWalk(walkId: string) {
-  const services = useServices();
-  return useDeletion(() => eraseWalk(services, walkId));
-}
-
 export function useDeleteAll() {
   const services = useServices();
-  return useDeletion(() => eraseAll(services));
+  const navigation = useAppNavigation();
+  return useMutation({
+    mutationFn: () => eraseAll(services),
+    onSuccess: () =>
+      navigation.popTo('Tabs', {
+        screen: 'Settings',
+        params: {hasDeletedAll: true},
+      }),
+    onError: useFailureSheet(common.deleteFailed),
+  });
 }

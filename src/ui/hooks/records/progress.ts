@@ -1,4 +1,5 @@
 import {readAwards} from '../../../core/progress/badges';
+import {readStanding} from '../../../core/progress/standing';
 import {localDay, readStats, type Period} from '../../../core/progress/stats';
 import {useServices} from '../../contexts/services';
 import {useClock} from '../useClock';
@@ -14,3 +15,11 @@ export function useStats(period: Period) {
 }
 
 export const useAwards = () => useRecords(['awards'], readAwards);
+
+export function useStanding() {
+  const {boundaries, clock} = useServices();
+  const today = useClock(localDay);
+  return useRecords(['standing', today], sql =>
+    readStanding(sql, boundaries, clock.now()),
+  );
+}

@@ -1,5 +1,4 @@
 import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
-import {onFault} from '../../../core/storage/faults';
 import {readRoute} from '../../../core/storage/points';
 import {
   listWalks,
@@ -32,15 +31,6 @@ export const useRoute = (id: string) =>
   useRecords(['route', id], async sql =>
     extendRoute(EMPTY_ROUTE, await readRoute(sql, id)),
   );
-
-export const useLatestRoute = () =>
-  useRecords(['latestRoute'], async sql => {
-    const [walk] = await listWalks(sql, {limit: 1});
-    const points = walk
-      ? await readRoute(sql, walk.id).catch(onFault('damaged', () => []))
-      : [];
-    return extendRoute(EMPTY_ROUTE, points);
-  });
 
 export function useSaveMemo(id: string) {
   const {db, clock} = useServices();

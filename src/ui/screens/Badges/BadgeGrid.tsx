@@ -1,44 +1,66 @@
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {badgeId, type Badge} from '../../../core/progress/badges';
+import {shortfallOf, type Standing} from '../../../core/progress/standing';
 import {Text} from '../../components/Text';
+import {useBadgeName} from '../../hooks/useBadgeName';
 import {useFormat} from '../../hooks/useFormat';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {colors} from '../../lib/theme';
 import {Medal} from './Medal';
 
 const m = defineMessages({
-  dongs: {id: 'badge.dongs', defaultMessage: '{goal} dongs'},
-  distance: {id: 'badge.distance', defaultMessage: '{goal} km'},
-  streak: {id: 'badge.streak', defaultMessage: '{goal} days in a row'},
-  province: {id: 'badge.province', defaultMessage: 'First step in {place}'},
-  half: {id: 'badge.half', defaultMessage: 'Over half of {place}'},
-  complete: {id: 'badge.complete', defaultMessage: 'All of {place}'},
   locked: {id: 'badge.locked', defaultMessage: 'Locked'},
+  dongsLeft: {
+    id: 'badge.dongsLeft',
+    defaultMessage: '{count, plural, one {# dong} other {# dongs}} to go',
+  },
+  daysLeft: {
+    id: 'badge.daysLeft',
+    defaultMessage: '{count, plural, one {# day} other {# days}} to go',
+  },
+  distanceLeft: {id: 'badge.distanceLeft', defaultMessage: '{distance} to go'},
 });
 
-type Props = {badges: Badge[]; awards: Record<string, number>};
+/** The last digit that a distance shows. */
+const SHOWN_STEP_M = 10;
 
-export function BadgeGrid({badges, awards}: Props) {
-  const {t, date} = useFormat();
-  const width = useIsTextLarge() ? '50%' : '33.33%';
+type Props = {
+  badges: Badge[];
+  columns: 1 | 2 | 3;
+  awards: Record<string, number>;
+  standing: Standing;
+};
+
+export function BadgeGrid({badges, columns, awards, standing}: Props) {
+  const {t, date, km} = useFormat();
+  const nameOf = useBadgeName();
+  const width =
+    `${100 / (useIsTextLarge() ? Math.min(2, columns) : columns)}%` as const;
+
+  function describeShortfall(badge: Badge) {
+    const count = shortfallOf(badge, standing);
+    if (badge.kind !== 'distance') {
+      return t(badge.kind === 'streak' ? m.daysLeft : m.dongsLeft, {count});
+    }
+    const metres = Math.ceil(count / SHOWN_STEP_M) * SHOWN_STEP_M;
+    return t(m.distanceLeft, {distance: km(metres)});
+  }
 
   return (
     <View style={styles.grid}>
       {badges.map(badge => {
         const earnedAt = awards[badgeId(badge)];
         const isEarned = earnedAt !== undefined;
-        const name = t(
-          m[badge.kind],
-          'goal' in badge ? {goal: badge.goal} : {place: badge.place.name},
-        );
-        const status = isEarned ? date(earnedAt) : t(m.locked);
+        const name = nameOf(badge);
+        const status = isEarned ? date(earnedAt) : describeShortfall(badge);
+        const spoken = isEarned ? status : `${t(m.locked)}, ${status}`;
         return (
           <View
             key={badgeId(badge)}
             accessible
             role="img"
-            aria-label={`${name}, ${status}`}
+            aria-label={`${name}, ${spoken}`}
             style={[styles.cell, {width}]}
           >
             <Medal kind={badge.kind} isEarned={isEarned} />

@@ -6,14 +6,16 @@ import {
   badgeId,
   MILESTONE_BADGES,
   provinceBadges,
+  type Badge,
 } from '../../../core/progress/badges';
 import {Loading} from '../../components/Loading';
 import {Page} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useServices} from '../../contexts/services';
-import {useAwards} from '../../hooks/records/progress';
+import {useAwards, useStanding} from '../../hooks/records/progress';
 import {useFormat} from '../../hooks/useFormat';
+import {useNames} from '../../hooks/useNames';
 import {BadgeGrid} from './BadgeGrid';
 
 const m = defineMessages({
@@ -29,8 +31,14 @@ export function BadgesScreen() {
   const {t} = useFormat();
   const {boundaries} = useServices();
   const awards = useAwards();
+  const standing = useStanding();
+  const {nameOf} = useNames();
   const [opened, setOpened] = useState<ReadonlySet<Province>>(new Set());
-  if (!awards) return <Loading />;
+  if (!awards || !standing) return <Loading />;
+
+  const grid = (badges: Badge[], columns: 1 | 2 | 3) => (
+    <BadgeGrid {...{badges, columns, awards, standing}} />
+  );
 
   function toggle(province: Province) {
     const next = new Set(opened);
@@ -40,9 +48,7 @@ export function BadgesScreen() {
 
   return (
     <Page>
-      <Section title={t(m.milestones)}>
-        <BadgeGrid badges={MILESTONE_BADGES} awards={awards} />
-      </Section>
+      <Section title={t(m.milestones)}>{grid(MILESTONE_BADGES, 3)}</Section>
       <Section title={t(m.places)}>
         <View>
           {boundaries.provinces.map(province => {
@@ -52,13 +58,14 @@ export function BadgesScreen() {
             return (
               <View key={province.code}>
                 <Row
-                  title={province.name}
+                  title={nameOf(province)}
                   detail={t(m.earnedOf, {count, total: badges.length})}
                   cue={isOpen ? 'expand-less' : 'expand-more'}
                   isExpanded={isOpen}
                   onPress={() => toggle(province)}
                 />
-                {isOpen && <BadgeGrid badges={badges} awards={awards} />}
+                {isOpen && grid(badges.slice(0, 1), 1)}
+                {isOpen && grid(badges.slice(1), 2)}
               </View>
             );
           })}

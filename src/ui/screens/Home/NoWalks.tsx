@@ -1,20 +1,30 @@
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
+import {useLiveWalk} from '../../contexts/liveWalk';
 import {useFormat} from '../../hooks/useFormat';
 import {colors, MARGIN} from '../../lib/theme';
 
-const m = defineMessages({
+const none = defineMessages({
   title: {id: 'home.noWalks', defaultMessage: 'No walks yet'},
   hint: {
     id: 'home.noWalksHint',
     defaultMessage:
-      'Start a walk, and each dong you pass through is filled in on your map.',
+      'A dong is a Korean neighbourhood. Start a walk, and each one you pass through is filled in on your map.',
+  },
+});
+
+const underWay = defineMessages({
+  title: {id: 'home.firstWalk', defaultMessage: 'Your first walk is under way'},
+  hint: {
+    id: 'home.firstWalkHint',
+    defaultMessage: 'It is listed here once you end it.',
   },
 });
 
 export function NoWalks() {
   const {t} = useFormat();
+  const m = useLiveWalk(live => live.walk !== null) ? underWay : none;
   return (
     <View style={styles.panel}>
       <Text variant="strong">{t(m.title)}</Text>

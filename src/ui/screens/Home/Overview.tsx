@@ -1,5 +1,6 @@
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {DemoOffer} from '../../components/DemoOffer';
 import {Figures} from '../../components/Figures';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Section} from '../../components/Section';
@@ -12,7 +13,6 @@ import {useVisitCount} from '../../hooks/records/visits';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {colors} from '../../lib/theme';
-import {DemoOffer} from './DemoOffer';
 
 const m = defineMessages({
   outOf: {id: 'home.outOf', defaultMessage: '/ {total, number} dongs'},
@@ -21,7 +21,7 @@ const m = defineMessages({
   recent: {id: 'home.recent', defaultMessage: 'Recent walks'},
 });
 
-export function Overview() {
+export function Overview({hasNoWalks}: {hasNoWalks: boolean}) {
   const {t, number, km, percent} = useFormat();
   const total = useServices().boundaries.dongCount;
   const count = useVisitCount();
@@ -50,7 +50,7 @@ export function Overview() {
           [t(m.ofKorea), count === undefined ? '–' : percent(share)],
         ]}
       />
-      <DemoOffer />
+      {hasNoWalks && <DemoOffer />}
       <Section title={t(m.recent)} />
     </View>
   );

@@ -1,32 +1,63 @@
 import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
 import type {Walk} from '../../../core/storage/walks';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
+import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
+import {useNames} from '../../hooks/useNames';
 import {colors} from '../../lib/theme';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 const m = defineMessages({
   newDongs: {id: 'home.newDongs', defaultMessage: '{count, number} new'},
+  noDong: {id: 'home.noDong', defaultMessage: 'No dong on this walk'},
 });
 
-export function WalkRow({walk}: {walk: Walk}) {
-  const {t, km, duration, dateTime} = useFormat();
+const monthOf = (walk?: Walk) => walk?.startedLocal.slice(0, 'yyyy-MM'.length);
+
+/** The newest walk of each month carries that month's heading. */
+export function WalkRow({walk, newer}: {walk: Walk; newer?: Walk}) {
+  const {t, km, duration, month, dayAndTime} = useFormat();
+  const {nameOf} = useNames();
+  const {boundaries} = useServices();
   const navigation = useAppNavigation();
   const count = walk.newDongCount;
+  const ends = [...new Set([walk.firstDong, walk.lastDong])]
+    .flatMap(code => (code && boundaries.dongByCode(code)) || [])
+    .map(nameOf);
+
   return (
-    <Row
-      title={dateTime(walk.startedLocal)}
-      detail={`${km(walk.distanceM)} · ${duration(walk.activeSec)}`}
-      aside={
+    <>
+      {monthOf(walk) !== monthOf(newer) && (
         <Text
-          variant={count ? 'label' : 'detail'}
-          color={count ? colors.accent : undefined}
+          variant="label"
+          role="heading"
+          aria-level={3}
+          color={colors.secondary}
+          style={newer ? styles.laterMonth : styles.month}
         >
-          {t(m.newDongs, {count})}
+          {month(walk.startedLocal)}
         </Text>
-      }
-      onPress={() => navigation.navigate('WalkDetail', {walkId: walk.id})}
-    />
+      )}
+      <Row
+        title={ends.join(' → ') || t(m.noDong)}
+        detail={`${dayAndTime(walk.startedLocal)}\n${km(walk.distanceM)} · ${duration(walk.activeSec)}`}
+        aside={
+          <Text
+            variant={count ? 'label' : 'detail'}
+            color={count ? colors.accent : undefined}
+          >
+            {t(m.newDongs, {count})}
+          </Text>
+        }
+        onPress={() => navigation.navigate('WalkDetail', {walkId: walk.id})}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  month: {paddingTop: 12},
+  laterMonth: {paddingTop: 28},
+});

@@ -36,8 +36,10 @@ export function HomeScreen() {
         testID="recent-walks"
         data={walks}
         keyExtractor={walk => walk.id}
-        renderItem={({item}) => <WalkRow walk={item} />}
-        ListHeaderComponent={Overview}
+        renderItem={({item, index}) => (
+          <WalkRow walk={item} newer={walks?.[index - 1]} />
+        )}
+        ListHeaderComponent={<Overview hasNoWalks={walks?.length === 0} />}
         ListEmptyComponent={walks && NoWalks}
         onEndReached={() => void fetchNextPage({cancelRefetch: false})}
         maintainVisibleContentPosition={STAY_AT_TOP}

@@ -15,12 +15,12 @@ import {openSession, type Session} from '../../session';
 const m = defineMessages({
   upgradeTitle: {
     id: 'launch.upgradeTitle',
-    defaultMessage: 'Updating dong boundaries',
+    defaultMessage: 'Updating your records',
   },
   upgradeBody: {
     id: 'launch.upgradeBody',
     defaultMessage:
-      'Your walks are being matched to the new boundaries. Every walk stays, and you can close the app at any time.',
+      'Your walks are being brought up to date for this version of the app. Every walk stays, and you can close the app at any time.',
   },
   elsewhereTitle: {
     id: 'launch.elsewhereTitle',

@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {useExport, useLastExportAt} from '../../hooks/records/export';
 import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
+import {useResetOnLeave} from '../../hooks/useResetOnLeave';
 import {adviceOn} from '../../lib/failureMessages';
 
 const m = defineMessages({
@@ -18,9 +19,14 @@ const m = defineMessages({
     defaultMessage:
       'They are on this phone only. There is no backup, and deleting the app deletes them. An export is a JSON file with your routes and memos, but not your photos.',
   },
+  ways: {
+    id: 'export.ways',
+    defaultMessage:
+      'Export sends the file to an app or a phone of your choice.',
+  },
   share: {id: 'export.share', defaultMessage: 'Export walk records'},
-  saveToFolder: {id: 'export.save', defaultMessage: 'Save export to a folder'},
-  last: {id: 'export.last', defaultMessage: 'Last saved {date}'},
+  saveToFolder: {id: 'export.save', defaultMessage: 'Save to a folder instead'},
+  last: {id: 'export.last', defaultMessage: 'Last saved: {date}'},
   progress: {id: 'export.progress', defaultMessage: 'Exporting'},
   saved: {id: 'export.saved', defaultMessage: 'The export is saved.'},
   failed: {id: 'export.failed', defaultMessage: 'The export failed'},
@@ -43,6 +49,7 @@ export function ExportSection() {
   const {t, date, dateTime} = useFormat();
   const lastAt = useLastExportAt();
   const {mutation, percent} = useExport();
+  useResetOnLeave(mutation);
   const onError = useFailureSheet(m.failed, advise);
   const {outcome, skipped = []} = mutation.data ?? {};
   const exporting = (way: ExportWay) => ({
@@ -58,6 +65,7 @@ export function ExportSection() {
     >
       <Text variant="detail">{t(m.body)}</Text>
       <Button kind="secondary" icon="ios-share" {...exporting('share')} />
+      <Text variant="caption">{t(m.ways)}</Text>
       <Button kind="secondary" icon="save-alt" {...exporting('saveToFolder')} />
       {mutation.isPending && (
         <ProgressBar label={t(m.progress)} percent={percent} />

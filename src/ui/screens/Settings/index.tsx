@@ -1,13 +1,15 @@
 import {defineMessages} from 'react-intl';
-import {Button} from '../../components/Button';
+import {DemoOffer} from '../../components/DemoOffer';
 import {Page} from '../../components/Page';
 import {Section} from '../../components/Section';
 import {StandInNotice} from '../../components/StandInNotice';
 import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import type {TabProps} from '../../navigation/routes';
+import {DeleteAllSection} from './DeleteAllSection';
 import {ExportSection} from './ExportSection';
+import {ImportSection} from './ImportSection';
 import {LocationSection} from './LocationSection';
 
 const m = defineMessages({
@@ -18,29 +20,24 @@ const m = defineMessages({
     defaultMessage:
       'This data is derived from administrative-dong boundaries released by Statistics Korea SGIS (https://sgis.kostat.go.kr) under KOGL Type 1, modified by vuski/admdongkor (https://github.com/vuski/admdongkor), distributed under CC BY 4.0. This app repacks the data.',
   },
-  deleteAll: {id: 'settings.deleteAll', defaultMessage: 'Delete all records'},
 });
 
-export function SettingsScreen() {
+export function SettingsScreen(props: TabProps<'Settings'>) {
   const {t} = useFormat();
-  const navigation = useAppNavigation();
   const {version} = useServices().boundaries;
   return (
     <Page>
       <LocationSection />
       <ExportSection />
+      <ImportSection />
       <Section title={t(m.boundaries)} note={t(m.version, {version})}>
         <StandInNotice />
         <Text variant="caption" selectable>
           {t(m.credit)}
         </Text>
       </Section>
-      <Button
-        kind="dangerOutline"
-        icon="delete-outline"
-        label={t(m.deleteAll)}
-        onPress={() => navigation.navigate('DeleteAll')}
-      />
+      <DemoOffer />
+      <DeleteAllSection {...props} />
     </Page>
   );
 }

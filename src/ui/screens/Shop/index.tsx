@@ -1,12 +1,12 @@
 import {defineMessages} from 'react-intl';
 import {Linking, StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
 import {colors, MARGIN, TARGET} from '../../lib/theme';
+import {ItemIcon} from './ItemIcon';
 import {searchUrl, SHOP_ITEMS} from './items';
 
 const m = defineMessages({
@@ -35,7 +35,7 @@ export function ShopScreen() {
               cue="open-in-new"
               leading={
                 <View style={styles.icon}>
-                  <Icon name={item.icon} color={colors.accent} />
+                  <ItemIcon name={item.icon} />
                 </View>
               }
               title={t(item.title)}

@@ -1,6 +1,6 @@
 import {defineMessages, type MessageDescriptor} from 'react-intl';
 import {SHOP_SEARCH_URL} from '../../../device/buildSettings';
-import type {IconName} from '../../components/Icon';
+import type {ItemIconName} from './ItemIcon';
 
 type ShopItem = {
   id: string;
@@ -8,7 +8,7 @@ type ShopItem = {
   description: MessageDescriptor;
   /** In Korean whatever the app's language, since the shop is Korean. */
   searchQuery: string;
-  icon: IconName;
+  icon: ItemIconName;
 };
 
 export const searchUrl = ({searchQuery}: ShopItem) =>
@@ -30,7 +30,7 @@ export const SHOP_ITEMS: ShopItem[] = [
   {
     id: 'socks',
     searchQuery: '워킹 양말',
-    icon: 'checkroom',
+    icon: 'sock',
     ...defineMessages({
       title: {id: 'shop.socks', defaultMessage: 'Walking socks'},
       description: {

@@ -1,6 +1,7 @@
 import {defineMessages} from 'react-intl';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Period} from '../../../core/progress/stats';
+import {Tappable} from '../../components/Tappable';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {colors, pressed, TARGET} from '../../lib/theme';
@@ -20,7 +21,8 @@ export function PeriodSwitch({period, onChange}: Props) {
   return (
     <View role="radiogroup" style={styles.track}>
       {PERIODS.map(option => (
-        <Pressable
+        <Tappable
+          isRepeatable
           key={option}
           role="radio"
           aria-checked={option === period}
@@ -37,7 +39,7 @@ export function PeriodSwitch({period, onChange}: Props) {
           >
             {t(m[option])}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

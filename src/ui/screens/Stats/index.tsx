@@ -10,8 +10,7 @@ import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {TerritoryProgress} from '../../components/TerritoryProgress';
 import {useServices} from '../../contexts/services';
-import {useAwards, useStats} from '../../hooks/records/progress';
-import {useCoverage} from '../../hooks/records/visits';
+import {useAwards, useStanding, useStats} from '../../hooks/records/progress';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {colors} from '../../lib/theme';
@@ -20,12 +19,17 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {DailyChart} from './DailyChart';
 import {PeriodSwitch} from './PeriodSwitch';
 
+/** From here on, minutes and seconds would not fit beside the distance. */
+const MANY_HOURS = 100;
+
 const m = defineMessages({
   walks: {id: 'stats.walks', defaultMessage: 'Walks'},
   dongs: {id: 'stats.dongs', defaultMessage: 'Dongs'},
   daily: {id: 'stats.daily', defaultMessage: 'Daily distance'},
   last30: {id: 'stats.last30', defaultMessage: 'Last 30 days'},
   provinces: {id: 'stats.provinces', defaultMessage: 'Provinces'},
+  allTime: {id: 'stats.allTime', defaultMessage: 'All time'},
+  hours: {id: 'stats.hours', defaultMessage: '{hours, number} h'},
   earned: {id: 'stats.earned', defaultMessage: '{count, number} earned'},
 });
 
@@ -40,17 +44,23 @@ export function StatsScreen() {
     month: useStats('month'),
     all: useStats('all'),
   }[period];
-  const coverage = useCoverage();
+  const coverage = useStanding()?.coverage;
   const awards = useAwards();
   if (!stats || !coverage || !awards) return <Loading />;
 
+  const hours = Math.floor(stats.activeSec / 3600);
   return (
     <Page>
       <PeriodSwitch period={period} onChange={setPeriod} />
       <Figures
         items={[
           [t(common.distance), km(stats.distanceM)],
-          [t(common.time), duration(stats.activeSec)],
+          [
+            t(common.time),
+            hours < MANY_HOURS
+              ? duration(stats.activeSec)
+              : t(m.hours, {hours}),
+          ],
           [t(m.walks), number(stats.walkCount)],
           [t(m.dongs), number(stats.dongCount)],
         ]}
@@ -69,7 +79,7 @@ export function StatsScreen() {
           onPress={() => navigation.navigate('Badges')}
         />
       </Section>
-      <Section title={t(m.provinces)}>
+      <Section title={t(m.provinces)} note={t(m.allTime)}>
         <View>
           {[...provinces]
             .sort((a, b) => coverage.countIn(b) - coverage.countIn(a))

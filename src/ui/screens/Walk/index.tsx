@@ -83,6 +83,12 @@ function WalkRecord({title, walkId, memo, dock}: Props) {
           </Section>
           <MemoField memo={memo} />
           <Photos walkId={walkId} />
+          <Button
+            kind="secondary"
+            icon="content-cut"
+            label={t(titles.CutWalk)}
+            onPress={() => navigation.navigate('CutWalk', {walkId})}
+          />
         </Page>
       ) : (
         <Loading />

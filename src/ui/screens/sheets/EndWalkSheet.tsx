@@ -1,12 +1,8 @@
-import {useState} from 'react';
 import {defineMessages} from 'react-intl';
-import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
-import {useLiveWalk} from '../../contexts/liveWalk';
-import {useDeleteWalk} from '../../hooks/records/deletion';
-import {useEndWalk} from '../../hooks/useEndWalk';
 import {useFormat} from '../../hooks/useFormat';
 import type {ScreenProps} from '../../navigation/routes';
+import {EndButtons, useEnding} from './EndButtons';
 
 const m = defineMessages({
   title: {id: 'endWalk.title', defaultMessage: 'End this walk?'},
@@ -19,41 +15,34 @@ const m = defineMessages({
     defaultMessage:
       'There is no route yet. You can save the walk or discard it.',
   },
+  forgottenBody: {
+    id: 'endWalk.forgottenBody',
+    defaultMessage:
+      'You have not walked for a while. End the walk where you stopped, and the time since is left out.',
+  },
   end: {id: 'endWalk.end', defaultMessage: 'End walk'},
-  discard: {id: 'endWalk.discard', defaultMessage: 'Discard walk'},
+  endWhole: {id: 'endWalk.endWhole', defaultMessage: 'End and keep it all'},
 });
 
 export function EndWalkSheet({route}: ScreenProps<'EndWalk'>) {
-  const {walkId} = route.params;
   const {t} = useFormat();
-  const isEmpty = useLiveWalk(live => !!live.walk?.isEmpty && !live.isUnsaved);
-  // Fixes go on coming, and must not move the buttons under a finger.
-  const [offersDiscard] = useState(isEmpty);
-  const end = useEndWalk(walkId);
-  const discard = useDeleteWalk(walkId);
+  const ending = useEnding(route.params.walkId);
+  if (!ending) return null;
 
+  const wasForgotten = ending.earlierAt !== undefined;
+  const usualBody = ending.hasNoRoute ? m.shortBody : m.body;
   return (
     <Sheet
       icon="flag"
       title={t(m.title)}
-      body={t(isEmpty && offersDiscard ? m.shortBody : m.body)}
-      isBusy={end.isPending || discard.isPending}
+      body={t(wasForgotten ? m.forgottenBody : usualBody)}
+      isBusy={ending.isBusy}
     >
-      <Button
-        label={t(m.end)}
-        isBusy={end.isPending}
-        disabled={discard.isPending}
-        onPress={end.mutate}
+      <EndButtons
+        leads
+        ending={ending}
+        endLabel={t(wasForgotten ? m.endWhole : m.end)}
       />
-      {offersDiscard && (
-        <Button
-          kind="dangerOutline"
-          label={t(m.discard)}
-          isBusy={discard.isPending}
-          disabled={end.isPending || !isEmpty}
-          onPress={discard.mutate}
-        />
-      )}
     </Sheet>
   );
 }

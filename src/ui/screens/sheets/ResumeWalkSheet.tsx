@@ -1,53 +1,62 @@
 import {defineMessages} from 'react-intl';
+import {wallClockAt} from '../../../core/storage/walks';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useLiveWalk} from '../../contexts/liveWalk';
 import {useBeginRecording} from '../../hooks/useBeginRecording';
-import {useEndWalk} from '../../hooks/useEndWalk';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import type {ScreenProps} from '../../navigation/routes';
 import {useOpenAboveTabs} from '../../navigation/useAppNavigation';
+import {EndButtons, useEnding} from './EndButtons';
 
 const m = defineMessages({
   title: {id: 'resumeWalk.title', defaultMessage: 'Continue your walk?'},
   body: {
     id: 'resumeWalk.body',
     defaultMessage:
-      'A walk was still open when the app closed. Its {distance} so far is saved.',
+      'Your walk of {start} was still open when the app closed. It has {distance} so far.',
+  },
+  shortBody: {
+    id: 'resumeWalk.shortBody',
+    defaultMessage:
+      'Your walk of {start} was still open when the app closed. It has no route yet.',
   },
 });
 
 export function ResumeWalkSheet({route}: ScreenProps<'ResumeWalk'>) {
-  const {t, km} = useFormat();
+  const {t, km, dateTime} = useFormat();
   const walk = useLiveWalk(live => live.walk);
   const openAboveTabs = useOpenAboveTabs();
   const resume = useBeginRecording('resume');
-  const end = useEndWalk(route.params.walkId);
-  if (!walk) return null;
+  const ending = useEnding(route.params.walkId);
+  if (!walk || !ending) return null;
 
-  const wasPausedByWalker = walk.state === 'paused';
   return (
     <Sheet
       icon="directions-walk"
       title={t(m.title)}
-      body={t(m.body, {distance: km(walk.distanceM)})}
+      body={t(ending.hasNoRoute ? m.shortBody : m.body, {
+        start: dateTime(wallClockAt(walk.startedAt)),
+        distance: km(walk.distanceM),
+      })}
       dismissLabel={null}
     >
       <Button
         label={t(common.continue)}
         isBusy={resume.isPending}
-        disabled={end.isPending}
+        disabled={ending.isBusy}
         onPress={
-          wasPausedByWalker ? () => openAboveTabs('ActiveWalk') : resume.mutate
+          walk.state === 'paused'
+            ? () => openAboveTabs('ActiveWalk')
+            : resume.mutate
         }
       />
-      <Button
-        kind="secondary"
-        label={t(common.end)}
-        isBusy={end.isPending}
+      <EndButtons
+        leads={false}
+        ending={ending}
+        endLabel={t(common.end)}
         disabled={resume.isPending}
-        onPress={end.mutate}
       />
     </Sheet>
   );

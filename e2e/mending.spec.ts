@@ -1,0 +1,75 @@
+import {expect} from '@playwright/test';
+import {stroll} from '../tests/support/paths';
+import {test} from './support/app';
+import {CITY_HALL} from './support/seeds';
+
+const DAY = 86_400_000;
+
+for (const locale of ['en-US', 'ko-KR']) {
+  test.describe(locale, () => {
+    test.use({locale});
+
+    test('a forgotten walk ends where the walking did', async ({app, page}) => {
+      await app.openWithGps();
+      await app.startWalk();
+      await app.feed(t => stroll(CITY_HALL, t, 31));
+      await page.evaluate(() => window.gps.skip(3_600_000));
+      await app.feed(t => [{...CITY_HALL, t, accuracyM: 80}]);
+      await app.press('common.end');
+      await expect(app.button('endWalk.endWhole')).toBeVisible();
+      await app.tap(page.getByRole('dialog').getByRole('button').first());
+
+      await expect(app.text(app.say('title.walkSummary'))).toBeVisible();
+      await expect(app.text(/^0:05:\d\d$/)).toBeVisible();
+    });
+
+    test('a stretch is cut out, and the rest moves to a new phone', async ({
+      app,
+      page,
+    }) => {
+      const start = Math.floor(Date.now() / DAY - 1) * DAY;
+      await app.seed([stroll(CITY_HALL, start, 121)]);
+      await app.open();
+      await app.text(/km · /).click();
+      await app.press('title.cutWalk');
+
+      const slider = page.getByRole('slider').last();
+      const {width, height} = await slider.boundingBox();
+      await slider.click({position: {x: width / 2, y: height / 2}});
+      const stop = Number(await slider.getAttribute('aria-valuenow'));
+      expect(Math.abs(stop - 60)).toBeLessThan(8);
+      // With the keyboard, as a switch or a screen reader would.
+      await page
+        .getByRole('button', {name: /: (later|뒤로 미루기)$/})
+        .last()
+        .focus();
+      for (let at = stop; at < 80; at++) await page.keyboard.press('Enter');
+      await expect(app.text(/^0\.60\skm$/)).toBeVisible();
+      await app.press('cutWalk.cut');
+      await app.press('confirmCut.confirm');
+      await expect(app.text(app.say('memo.title'))).toBeVisible();
+      await expect(app.text('0:06:40')).toBeVisible();
+
+      await app.press('title.back');
+      await app.tab('title.settings');
+      const buffer = await app.download('export.share');
+      await app.press('settings.deleteAll');
+      await app.press('deleteAll.confirm');
+      await app.press('deleteAll.lastConfirm');
+      await expect(app.text(app.say('deleteAll.done'))).toBeVisible();
+
+      const chooser = page.waitForEvent('filechooser');
+      await app.press('import.start');
+      await (
+        await chooser
+      ).setFiles({name: 'walks.json', mimeType: 'application/json', buffer});
+      await expect(
+        app.text(/^(1 walk was added|산책 1개를 추가했어요)\./),
+      ).toBeVisible();
+      const again = await app.download('export.share');
+      const {walks, dongVisits} = JSON.parse(String(buffer));
+      expect(JSON.parse(String(again))).toMatchObject({walks, dongVisits});
+      expect(walks[0].distanceM).toBeCloseTo(600, 0);
+    });
+  });
+}

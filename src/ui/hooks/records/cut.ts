@@ -1,0 +1,47 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {readUncut, type Cut} from '../../../core/progress/cut';
+import {lastWalkedAt} from '../../../core/progress/lastWalked';
+import {listPointTimes, readAccepted} from '../../../core/storage/points';
+import {readWalk} from '../../../core/storage/walks';
+import {eraseStretch} from '../../../device/records/deletion';
+import {useServices} from '../../contexts/services';
+import {useRecords, useRefreshRecords} from './useRecords';
+
+/** How finely the ends of a cut can be set. */
+const STOP_SPACING_MS = 10_000;
+
+/** An ended walk, with the times at which it can be cut. Null stands for its edges. */
+export const useCuttableWalk = (walkId: string) =>
+  useRecords(['cuttable', walkId], async sql => {
+    const walk = await readWalk(sql, walkId);
+    const uncut = walk && (await readUncut(sql, walk.key));
+    if (!uncut) return null;
+    const times = await listPointTimes(sql, walk.key, STOP_SPACING_MS);
+    return {uncut, stops: [null, ...times.slice(1), null]};
+  });
+
+export function useCutWalk(walkId: string) {
+  const services = useServices();
+  const refresh = useRefreshRecords();
+  return useMutation({
+    mutationFn: (cut: Cut) => eraseStretch(services, walkId, cut),
+    onSuccess: () => void refresh(),
+  });
+}
+
+/** As it is when the component mounts; null if there was no walking. */
+export function useLastWalkedAt(walkId: string) {
+  const {db} = useServices();
+  return useQuery({
+    queryKey: ['lastWalkedAt', walkId],
+    queryFn: () =>
+      db
+        .read(async sql => {
+          const walk = await readWalk(sql, walkId);
+          return walk && lastWalkedAt(await readAccepted(sql, walk.key));
+        })
+        // A walk that cannot be read must still be able to end.
+        .catch(() => null),
+    gcTime: 0,
+  }).data;
+}

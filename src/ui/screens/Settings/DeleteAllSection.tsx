@@ -1,0 +1,36 @@
+import {useEffect} from 'react';
+import {defineMessages} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {useFormat} from '../../hooks/useFormat';
+import type {TabProps} from '../../navigation/routes';
+
+const m = defineMessages({
+  deleteAll: {id: 'settings.deleteAll', defaultMessage: 'Delete all records'},
+  done: {id: 'deleteAll.done', defaultMessage: 'All records are deleted.'},
+});
+
+export function DeleteAllSection({route, navigation}: TabProps<'Settings'>) {
+  const {t} = useFormat();
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        navigation.setParams({hasDeletedAll: false}),
+      ),
+    [navigation],
+  );
+  return (
+    <View style={styles.section}>
+      {route.params?.hasDeletedAll && <Notice isCalm text={t(m.done)} />}
+      <Button
+        kind="dangerOutline"
+        icon="delete-outline"
+        label={t(m.deleteAll)}
+        onPress={() => navigation.navigate('DeleteAll')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({section: {gap: 10}});
