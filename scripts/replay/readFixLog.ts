@@ -1,18 +1,17 @@
 import fs from 'node:fs';
 import {parse, type Options} from 'csv-parse/sync';
-import {parseISO} from 'date-fns/parseISO';
 import type {Fix} from '../../src/core/recording/fix';
+import {parseZonedTime} from '../../src/core/zonedTime';
 
 const COLUMNS = ['t', 'lat', 'lon', 'accuracyM'];
 /** A day of fixes at one a second. */
 const MAX_BYTES = 5e6;
+const MAX_LINES = 100_000;
 const MAX_ROW_LENGTH = 10_000;
 const MAX_HEADER_LINE = 40;
 const MAX_QUOTED = 40;
 const SEPARATORS = [',', ';', '\t', '|'];
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
-const ZONED_TIME =
-  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 /** Reads a CSV fix log. An error names the file, the line and the cause. */
 export function readFixLog(file: string): Fix[] {
@@ -31,7 +30,9 @@ function parseFixLog(bytes: Buffer): Fix[] {
   const positions = COLUMNS.map(name => names.indexOf(name.toLowerCase()));
   const fixes: Fix[] = [];
   readRows(bytes, {delimiter}, (record, at) => {
-    if (at <= line) return;
+    if (at > MAX_LINES)
+      throw new Error(`it is over the limit of ${MAX_LINES} lines`);
+    if (at <= line || !record.some(Boolean)) return;
     try {
       if (record.slice(names.length).some(Boolean)) {
         throw new Error('it has more fields than the header');
@@ -94,7 +95,6 @@ function readRows(
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     skip_empty_lines: true,
-    skip_records_with_empty_values: true,
     trim: true,
     max_record_size: MAX_ROW_LENGTH,
     ...options,
@@ -116,8 +116,7 @@ function toFix([t, lat, lon, accuracyM]: (string | undefined)[]): Fix {
 }
 
 function toTime(text = ''): number {
-  const upper = text.toUpperCase();
-  const time = ZONED_TIME.test(upper) ? parseISO(upper).getTime() : NaN;
+  const time = parseZonedTime(text);
   if (Number.isNaN(time)) {
     throw new Error(
       `t is ${quote(text)}, not an ISO time with a zone, such as 2026-05-10T01:23:00Z`,

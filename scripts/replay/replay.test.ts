@@ -62,6 +62,7 @@ test.each([
     `line 2: lat is "${'x'.repeat(40)}…"`,
     `${HEADER}2026-05-13T01:00Z,${'x'.repeat(5000)},127,8`,
   ],
+  ['it is over the limit of 100000 lines', HEADER + ',,,\n'.repeat(1e5)],
   ['it is over the limit of 5 MB', HEADER.padEnd(5e6 + 1)],
 ])('refuses a file with "%s"', (cause, text) => {
   expect(() => read(text)).toThrow(`log.csv: ${cause}`);

@@ -90,6 +90,7 @@ describe('a file of eight long walks', () => {
       'pretty-printed with CRLF',
       () => JSON.stringify(file, null, 4).replace(/\n/g, '\r\n') + '\r\n',
     ],
+    ['with its times respelled', () => text.replace(/T(\S{12})Z/g, ' $1+0000')],
     ['with a byte-order mark', () => `\uFEFF${text}`],
     ['with its keys in another order', () => JSON.stringify(file, reversed)],
     [

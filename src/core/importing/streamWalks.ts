@@ -2,8 +2,10 @@ import {parseChunked} from '@discoveryjs/json-ext';
 import {ImportError} from './errors';
 
 // Ten years of daily one-hour walks make 0.7 GB, and each of them 0.2 MB.
-export const MAX_FILE_BYTES = 4e9;
+const MAX_FILE_BYTES = 4e9;
 const MAX_WALK_BYTES = 64e6;
+/** An editor that sorts the keys puts the visits first. */
+const MAX_BYTES_BEFORE_WALKS = 2e6;
 /** An export is 5 deep. */
 const MAX_DEPTH = 16;
 const CHUNK_BYTES = 128 * 1024;
@@ -48,7 +50,9 @@ export async function streamWalks(
 
   async function take(bytesRead: number) {
     if (isTooDeep(root)) throw new ImportError('tooDeep');
-    if (Array.isArray(root)) throw new ImportError('foreign');
+    if (!walksSoFar() && bytesRead > MAX_BYTES_BEFORE_WALKS) {
+      throw new ImportError('foreign');
+    }
     const walks = walksSoFar() ?? [];
     const end = isWhole ? walks.length : walks.length - 1;
     if (end > taken) {
@@ -57,7 +61,7 @@ export async function streamWalks(
       [taken, takenAt] = [end, bytesRead];
       await onWalks(ready, bytesRead);
     } else if (bytesRead - takenAt > MAX_WALK_BYTES) {
-      throw new ImportError(walksSoFar() ? 'tooLarge' : 'foreign');
+      throw new ImportError('tooLarge');
     }
   }
 

@@ -1,17 +1,22 @@
 import * as v from 'valibot';
+import {parseZonedTime} from '../zonedTime';
 import type {TrackPoint} from '../storage/points';
 import {MAX_MEMO_LENGTH, memoLength} from '../storage/walks';
 
 /** Longer than any step of a clock that an old record may hold. */
 const MAX_SPAN_MS = 1e12;
 
-/** NaN unless it is an ISO time with a zone. */
-const toTime = (text: unknown) =>
-  typeof text === 'string' &&
-  text[10] === 'T' &&
-  (text.endsWith('Z') || /[+-]\d\d:\d\d$/.test(text))
-    ? Date.parse(text)
-    : NaN;
+const EXPORTED_TIME_LENGTH = '2026-05-13T01:00:00.000Z'.length;
+
+/** NaN unless it is an ISO time with a zone. The export's own spelling is read fastest. */
+function toTime(text: unknown): number {
+  if (typeof text !== 'string') return NaN;
+  const isAsExported =
+    text.length === EXPORTED_TIME_LENGTH &&
+    text[10] === 'T' &&
+    text[23] === 'Z';
+  return isAsExported ? Date.parse(text) : parseZonedTime(text);
+}
 
 const Time = v.pipe(v.unknown(), v.transform(toTime), v.number());
 const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));

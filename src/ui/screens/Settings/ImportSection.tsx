@@ -39,7 +39,8 @@ const m = defineMessages({
 const faults = defineMessages({
   foreign: {
     id: 'import.foreign',
-    defaultMessage: 'That file is not an export of this app.',
+    defaultMessage:
+      'That file is not an export of this app, or has been changed so that it cannot be read.',
   },
   truncated: {
     id: 'import.truncated',
