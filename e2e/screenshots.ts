@@ -44,7 +44,7 @@ for (const locale of ['en', 'ko']) {
     });
 
     for (const count of [5, 60, 260, allDongs.length]) {
-      for (const viewport of PHONES) {
+      for (const viewport of count > 260 ? PHONES.slice(0, 1) : PHONES) {
         test(`${count} dongs at ${viewport.width} pt`, async ({app, page}) => {
           test.slow();
           await page.setViewportSize(viewport);

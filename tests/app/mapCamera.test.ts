@@ -48,13 +48,13 @@ test("a flight's destination is prepared first, and nothing on the way", () => {
   expect(lon()).toBe(129);
   expect(moveTo).toHaveBeenCalledTimes(1);
 
-  const {regions} = view();
+  const prepared = view();
   report(DAEJEON, false);
   pass(590);
   expect(lon()).toBe(129);
-  report(BUSAN, false);
+  report(moveTo.mock.lastCall[0], false);
   pass(500);
-  expect(view().regions.dong).toBe(regions.dong);
+  expect(view()).toBe(prepared);
   expect(onUserMove).not.toHaveBeenCalled();
 });
 

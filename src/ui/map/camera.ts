@@ -25,7 +25,14 @@ export type Shot = (
   /** What the shot is of, which the middle of the view does not always tell. */
   subject?: Territory;
 };
-type Fit = {box: Box; minZoom?: number; maxZoom?: number; padding?: number};
+type Fit = {
+  box: Box;
+  minZoom?: number;
+  maxZoom?: number;
+  padding?: number;
+  /** A zoom that is worth cropping the box a little to reach. */
+  betterZoom?: number;
+};
 export type Point = {x: number; y: number};
 
 /** A camera, and the screen that it fills. */
@@ -81,6 +88,8 @@ export function viewBox({centre, zoom}: Camera, size: Size, scale = 1): Box {
 
 const FRAME_PADDING = 24;
 const MIN_FRAME = 40;
+/** In zooms. */
+const MAX_CROP = 0.25;
 
 /** The camera that puts a shot in the middle of the space between the controls. */
 export function frame(
@@ -132,8 +141,11 @@ function fit(shot: Fit, size: Size, insets: Insets) {
     room(size.width) / (right - left),
     room(size.height - insets.top - insets.bottom) / Math.abs(bottom - top),
   );
+  const zoom = Math.log2(scale);
+  const {betterZoom = zoom} = shot;
+  const least = betterZoom - zoom < MAX_CROP ? betterZoom : zoom;
   return {
     centre: unproject((left + right) / 2, (top + bottom) / 2, 0),
-    zoom: clamp(Math.log2(scale), minZoom, maxZoom),
+    zoom: clamp(Math.max(zoom, least), minZoom, maxZoom),
   };
 }

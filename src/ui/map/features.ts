@@ -162,9 +162,12 @@ function hollowDots(
   const unwalked = dongsNear(boundaries, region).filter(
     dong => isWanted(dong.district) && !coverage.dongs.has(dong),
   );
-  return dots('hollow', unwalked, roomOf).filter(
-    ({properties}) => properties!.room >= minRoom,
-  );
+  const isRoomy = (dong: Dong) =>
+    !coverage.isGap(dong) && roomOf(dong) >= minRoom;
+  return [
+    ...dots('hollow', unwalked.filter(isRoomy), roomOf),
+    ...dots('gapDot', unwalked.filter(coverage.isGap), roomOf),
+  ];
 }
 
 export function dongFeatures(

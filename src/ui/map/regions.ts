@@ -4,7 +4,8 @@ import {CITY_ZOOM, CLOSE_ZOOM, DISTRICT_ZOOM, halfZoom} from './zooms';
 
 /** A part of the country whose shapes the renderer holds, and the half zoom they suit. */
 export type Region = {box: Box; zoom: number};
-export type Regions = Record<'dots' | 'district' | 'dong', Region | null>;
+export const LEVELS = ['dots', 'district', 'dong'] as const;
+export type Regions = Record<(typeof LEVELS)[number], Region | null>;
 
 export const NO_REGIONS: Regions = {dots: null, district: null, dong: null};
 

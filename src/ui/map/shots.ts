@@ -39,6 +39,7 @@ export function territoryShot(
       ...dongs.map(dong => dong.centre),
     ]),
     padding: TERRITORY_PADDING,
+    betterZoom: CLOSE_ZOOM + 0.01,
     minZoom: DISTRICT_ZOOM + 0.1,
     maxZoom: DONG_MAX_ZOOM,
     subject,

@@ -43,7 +43,7 @@ export function resolveTap(scene: Scene, at: LonLat): Tap | null {
     return under && {dong: under, shot: revealShot(boundaries, under, at)};
   }
 
-  const dot = loneDot(scene, at);
+  const dot = named ?? loneDot(scene, at);
   if (dot) return {dong: dot, shot: dongShot(boundaries, dot)};
   if (!under) return null;
 

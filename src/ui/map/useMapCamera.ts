@@ -1,13 +1,30 @@
 import {useEffect, useEffectEvent, useReducer, useRef} from 'react';
-import {frame, type Camera, type Insets, type Shot, type Size} from './camera';
+import {
+  frame,
+  toScreen,
+  type Camera,
+  type Insets,
+  type Shot,
+  type Size,
+} from './camera';
 import type {CanvasHandle} from './canvas';
-import {coverView, NO_REGIONS, type Regions} from './regions';
+import {coverView, LEVELS, NO_REGIONS, type Regions} from './regions';
 
 const MOVE_MS = 600;
 /** While the map moves, shapes and names catch up this often. */
 const CATCH_UP_MS = 120;
 
 type View = {camera: Camera; regions: Regions};
+
+/** A flight ends where it was prepared for, give or take the renderer's rounding. */
+function isSameView(a: View, b: View) {
+  const {x, y} = toScreen(a.camera.centre, b.camera, {width: 0, height: 0});
+  return (
+    Math.hypot(x, y) < 0.1 &&
+    Math.abs(a.camera.zoom - b.camera.zoom) < 1e-6 &&
+    LEVELS.every(level => a.regions[level] === b.regions[level])
+  );
+}
 
 type Options = {
   /** The map goes to each new shot. Null leaves it where it is. */
@@ -28,7 +45,10 @@ export function useMapCamera(options: Options) {
     regions: coverView(held, camera, size),
   });
   const [view, lookAt] = useReducer(
-    (last: View, camera: Camera) => look(last.regions, camera),
+    (last: View, camera: Camera) => {
+      const next = look(last.regions, camera);
+      return isSameView(last, next) ? last : next;
+    },
     options.startShot,
     start => look(NO_REGIONS, frame(start, size, insets)),
   );

@@ -150,6 +150,22 @@ describe('on a screen with room for hundreds', () => {
   });
 });
 
+test('what is left of a district is named beside its dots too', () => {
+  const district = boundaries.dongByCode(codeOf(1888)).district;
+  const walked = [1826, 1886, 1946]
+    .flatMap(first => [0, 1, 2, 3, 4].map(step => first + step))
+    .slice(1);
+  const {labels} = look({
+    centre: at(1888),
+    zoom: 10.5,
+    walked,
+    focus: district,
+  });
+  expect(
+    labels.filter(({division}) => division.level === 'dong'),
+  ).toMatchObject([{key: codeOf(1826), face: {kind: 'gap'}}]);
+});
+
 test('a district is named with its count, near and far, and says when it is finished', () => {
   const district = [1826, 1886, 1946].flatMap(first =>
     [0, 1, 2, 3, 4].map(step => first + step),

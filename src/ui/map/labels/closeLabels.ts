@@ -111,7 +111,9 @@ export function placeCloseLabels(scene: Scene, board: Board) {
 
   placeAll(0, ({dong, isWalked}) => !isWalked && dong.district === focus);
   placeAll(0.4, ({dong}) => coverage.isGap(dong));
-  if (zoom < LAST_BANNER_ZOOM) placeBanners(scene, board);
+  // On the map of a walk, a banner would hide its route.
+  if (zoom < LAST_BANNER_ZOOM && !scene.marks.length)
+    placeBanners(scene, board);
   placeAll(0.95, ({dong, isWalked}) => !isWalked && isStarted(dong.district));
   placeAll(1.25, ({isWalked}) => !isWalked);
   placeAll(0.9, ({dong}) => dong.district === focus);

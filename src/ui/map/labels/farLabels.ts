@@ -13,6 +13,10 @@ import {spotsOf, territoryFace, type Scene} from './scene';
 
 /** From here up there is room for "Mapo-gu", not just "Mapo". */
 const FULL_NAME_ZOOM = 9.8;
+/** And from here up, for its count on the same line. */
+const BANNER_ZOOM = 10.4;
+/** From the middle of a dot to its name. */
+const DOT_GAP = 8;
 /** Below this the provinces are too small to carry their names. */
 const CALLOUT_ZOOM = 5.9;
 const CALLOUT_PITCH = 27;
@@ -40,7 +44,8 @@ function placeTerritories(
   board: Board,
   territories: Territory[],
 ) {
-  const isRoomy = scene.viewport.camera.zoom >= FULL_NAME_ZOOM;
+  const {zoom} = scene.viewport.camera;
+  const isRoomy = zoom >= FULL_NAME_ZOOM;
   for (const territory of territories) {
     if (board.isFull()) return;
     const length = isRoomy && territory.level === 'district' ? 'full' : 'short';
@@ -48,7 +53,12 @@ function placeTerritories(
     const {x, y} = board.pointOf(territory.centre);
     board.place({
       key: territory.code,
-      face: territoryFace(scene, territory, 'territory', length),
+      face: territoryFace(
+        scene,
+        territory,
+        zoom < BANNER_ZOOM ? 'territory' : 'banner',
+        length,
+      ),
       division: territory,
       spots: [
         centre,
@@ -97,6 +107,9 @@ export function placeDistrictLabels(scene: Scene, board: Board) {
     return;
   }
 
+  if (scene.focus?.level === 'district')
+    placeUnwalked(scene, board, scene.focus);
+
   // Whatever else is left out, not the district that the walker is closest to finishing.
   const left = (district: District) =>
     district.dongCount - coverage.countIn(district);
@@ -115,6 +128,30 @@ export function placeDistrictLabels(scene: Scene, board: Board) {
       face: {kind: 'quiet', text: district.names[language].short},
       division: district,
       spots: [spotsOf(scene, board, district).centre],
+    });
+  }
+}
+
+/** A wide county fills the screen while its dongs are still dots, so those left are named here. */
+function placeUnwalked(
+  {boundaries, coverage, language}: Scene,
+  board: Board,
+  district: District,
+) {
+  for (const dong of boundaries.dongsIn(district)) {
+    if (coverage.dongs.has(dong)) continue;
+    const {x, y} = board.pointOf(dong.centre);
+    board.place({
+      key: dong.code,
+      face: {
+        kind: coverage.isGap(dong) ? 'gap' : 'unwalked',
+        text: dong.names[language].short,
+      },
+      division: dong,
+      spots: [
+        ({height}) =>
+          [1, -1].map(side => ({x, y: y + side * (DOT_GAP + height / 2)})),
+      ],
     });
   }
 }
@@ -204,7 +241,7 @@ function placeIslands({boundaries, language}: Scene, board: Board) {
     if (island.x < left || island.x > right) continue;
     const beside = ({width}: Size): Point[] =>
       (isNamedAbove ? [-12, 12, -24, -36] : [12, -12]).flatMap(drop =>
-        [0, width / 2].map(shift => ({
+        [0, width / 2 + 4].map(shift => ({
           x: clamp(
             island.x + shift,
             left + width / 2 + 0.5,

@@ -137,8 +137,6 @@ const dots = (id: string, opacity: Amount) =>
     opacity,
   );
 
-const HOLLOW_RIM = 0.8;
-
 /** A first step shows at once, and a finished place stands clear of a nearly finished one. */
 const tint = (id: string, opacity: Amount) =>
   fill(
@@ -207,9 +205,16 @@ export const SOURCE_LAYERS = {
     circle(
       'hollow-dots',
       ['hollow'],
-      [rgba(colors.ground, 0.7), dotRadius(HOLLOW_RIM + 0.3)],
-      [mapColors.hollow, HOLLOW_RIM],
-      between(DISTRICT_ZOOM, CLOSE_ZOOM),
+      [rgba(colors.ground, 0.7), dotRadius(1.1)],
+      [mapColors.hollow, 0.8],
+      DISTRICT_VIEW,
+    ),
+    circle(
+      'gap-dots',
+      ['gapDot'],
+      [colors.ground, dotRadius(1.1)],
+      [colors.accent, 1.1],
+      DISTRICT_VIEW,
     ),
   ],
   dots: [

@@ -44,4 +44,6 @@ export function Controls({onWholeCountry, onRecentre}: Props) {
   );
 }
 
-const styles = StyleSheet.create({wholeCountry: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  wholeCountry: {flexShrink: 1, paddingHorizontal: 15},
+});

@@ -9,7 +9,7 @@ import {useClock} from '../../hooks/useClock';
 import {useFormat} from '../../hooks/useFormat';
 import {useNames} from '../../hooks/useNames';
 import {common} from '../../lib/commonMessages';
-import {colors} from '../../lib/theme';
+import {colors, mapColors} from '../../lib/theme';
 import {CARD, INSET, type drawCountry} from './drawing';
 import {Inset} from './Inset';
 
@@ -88,6 +88,7 @@ export function Card({ref, width, coverage, drawing}: Props) {
           strokeWidth={1.6}
           strokeLinejoin="round"
         />
+        <Path d={drawing.started} fill={mapColors.walked} fillOpacity={0.09} />
         <Path d={drawing.dots} fill={colors.accent} />
         {inset && <Inset inset={inset} />}
       </Svg>
@@ -100,7 +101,7 @@ export function Card({ref, width, coverage, drawing}: Props) {
         centred(
           `${inset.subject.names[language].short} ${coverage.countIn(inset.subject)}/${inset.subject.dongCount}`,
           'label',
-          [INSET.x, INSET.y + INSET.radius + 14, 30],
+          [INSET.x, INSET.y - INSET.radius - 62, 30],
         )}
       {line(today, 'label', [SIDE, 1250, 34])}
       {line(t(m.credit), 'caption', [SIDE, 1262, 22], styles.credit)}

@@ -18,7 +18,7 @@ import {halfZoom} from '../../map/zooms';
 /** The card's size in pixels, and the units of everything drawn on it. */
 export const CARD = {width: 1080, height: 1350};
 /** The close-up, which lies in the sea to the south-east. */
-export const INSET = {x: 838, y: 985, radius: 205};
+export const INSET = {x: 846, y: 1056, radius: 182};
 
 const TEXT_ROOM = {top: 235, bottom: 90};
 const NO_INSETS = {top: 0, bottom: 0};
@@ -55,6 +55,9 @@ export function drawCountry(boundaries: Boundaries, dongs: ReadonlySet<Dong>) {
   const camera = frame(countryShot(boundaries), room, TEXT_ROOM);
   const {point, area} = pen(camera, CARD);
   const sheet = boundaries.areas.province.sheet(halfZoom(camera.zoom) - 0.5);
+  const outlines = boundaries.provinces.map(province =>
+    area(sheet.shape(province.area)),
+  );
   const islands = remoteIslands(boundaries);
 
   const pitch = dotPitch(dongs.size) * DOT_SCALE;
@@ -66,17 +69,24 @@ export function drawCountry(boundaries: Boundaries, dongs: ReadonlySet<Dong>) {
 
   return {
     land: [
-      ...boundaries.provinces.map(province => area(sheet.shape(province.area))),
+      ...outlines,
       ...islands
         .filter(({isSpeck}) => isSpeck)
         .map(({at}) => disc(point(at), 5)),
     ].join(''),
+    started: [...new Set(Array.from(dongs, dong => dong.district.province))]
+      .map(province => outlines[province.area])
+      .join(''),
     dots: spreadOut(dongs, camera.zoom, pitch)
       .map(dong => disc(point(dong.centre), round(pitch * DOT_FILL)))
       .join(''),
     islands: islands.map(({names, at, isNamedAbove}) => {
       const {x, y} = point(at);
-      return {names, x, y: y + (isNamedAbove ? -50 : 12)};
+      return {
+        names,
+        x: Math.max(x, 2 * ISLAND_NAME_ROOM),
+        y: y + (isNamedAbove ? -50 : 12),
+      };
     }),
     inset: inset && {
       ...inset,
