@@ -114,13 +114,16 @@ export function mapOn(page: Page) {
       await page.mouse.click(x, y);
     },
 
-    async tapName({names: {ko, en}}: Territory) {
+    async tapLabel(pattern: RegExp) {
       await map.settled();
       const {left, top, right, bottom} = (await map.labels()).find(({text}) =>
-        [ko.short, en.short, en.full].some(name => text.startsWith(`${name} `)),
+        pattern.test(text),
       )!;
       await page.mouse.click((left + right) / 2, (top + bottom) / 2);
     },
+
+    tapName: ({names: {ko, en}}: Territory): Promise<void> =>
+      map.tapLabel(new RegExp(`^(${ko.short}|${en.short}|${en.full}) `)),
 
     /** Waits until the camera has rested and our own sources are drawn. */
     async settled() {

@@ -18,7 +18,7 @@ export const RANK_BITS = 4;
 export const MAX_RANK = 2 ** RANK_BITS - 1;
 
 /** The land abroad is cut off at this box. */
-export const SURROUNDINGS: Box = [110, 26, 146, 50];
+export const SURROUNDINGS: Box = [110, 19, 150, 54];
 
 /** Degrees of longitude to a point of the screen. */
 export const degreesPerPoint = (zoom: number) => 360 / 512 / 2 ** zoom;

@@ -22,6 +22,7 @@ const CALLOUT_ZOOM = 5.9;
 const CALLOUT_PITCH = 27;
 const CALLOUT_GAP = 10;
 const MIN_SIDE = 24;
+const SMALL_PROVINCE_SIDE = 70;
 /** A district outside the province in view needs this much of the screen. */
 const MIN_OUTSIDER_SIDE = 50;
 
@@ -51,6 +52,20 @@ function placeTerritories(
     const length = isRoomy && territory.level === 'district' ? 'full' : 'short';
     const {centre, within} = spotsOf(scene, board, territory);
     const {x, y} = board.pointOf(territory.centre);
+    const nudged = () =>
+      NUDGES.map(([east, south]) => ({x: x + east!, y: y + south!}));
+    // A name on top of a small province would hide all of its dots.
+    const {width, height} = board.visibleSize(
+      scene.boundaries.areas[territory.level].box(territory.area),
+    );
+    const isSmall =
+      territory.level === 'province' &&
+      scene.coverage.countIn(territory) > 0 &&
+      Math.max(width, height) < SMALL_PROVINCE_SIDE;
+    const beside = (name: Size) =>
+      isSmall
+        ? [-1, 1].map(side => ({x, y: y + (side * (height + name.height)) / 2}))
+        : [];
     board.place({
       key: territory.code,
       face: territoryFace(
@@ -60,11 +75,7 @@ function placeTerritories(
         length,
       ),
       division: territory,
-      spots: [
-        centre,
-        within,
-        () => NUDGES.map(([east, south]) => ({x: x + east!, y: y + south!})),
-      ],
+      spots: [beside, centre, within, nudged],
     });
   }
 }

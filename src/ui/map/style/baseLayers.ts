@@ -96,7 +96,7 @@ export const TERRAIN: (Fill | Line)[] = [
 export function landmarks(language: Language): (Circle | Lettering)[] {
   const name: Lettering['layout'] = {
     'text-field': ['coalesce', ['get', `name_${language}`], ['get', 'name']],
-    'text-font': ['DIN Pro Regular', 'Arial Unicode MS Regular'],
+    'text-font': ['Open Sans Regular', 'Arial Unicode MS Regular'],
     'text-size': 10.5,
   };
   const ink = (color: string) => ({

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {colors} from '../../lib/theme';
 
 const m = defineMessages({
@@ -15,14 +16,17 @@ const m = defineMessages({
 
 export function PausedBanner() {
   const {t} = useFormat();
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible role="status" style={styles.banner}>
       <Icon name="pause-circle" size={36} />
       <View style={styles.texts}>
         <Text variant="title">{t(m.title)}</Text>
-        <Text variant="detail" color={colors.ink}>
-          {t(m.detail)}
-        </Text>
+        {!isTextLarge && (
+          <Text variant="detail" color={colors.ink}>
+            {t(m.detail)}
+          </Text>
+        )}
       </View>
     </View>
   );

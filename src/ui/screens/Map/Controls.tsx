@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {RoundButton} from '../../components/RoundButton';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {common} from '../../lib/commonMessages';
 import {OverlayRow} from '../../map/MapOverlay';
 import {RecentreButton} from '../../map/RecentreButton';
@@ -18,6 +19,12 @@ type Props = {onWholeCountry: () => void; onRecentre?: () => void};
 export function Controls({onWholeCountry, onRecentre}: Props) {
   const {t} = useFormat();
   const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
+  const wholeCountry = {
+    icon: 'zoom-out-map',
+    label: t(m.wholeCountry),
+    onPress: onWholeCountry,
+  } as const;
   return (
     <>
       {onRecentre && <RecentreButton onPress={onRecentre} />}
@@ -27,13 +34,16 @@ export function Controls({onWholeCountry, onRecentre}: Props) {
           label={t(titles.DongList)}
           onPress={() => navigation.navigate('DongList')}
         />
-        <Button
-          kind="floating"
-          icon="zoom-out-map"
-          label={t(m.wholeCountry)}
-          onPress={onWholeCountry}
-          style={styles.wholeCountry}
-        />
+        {/* In large text its words would cover a third of the map. */}
+        {isTextLarge ? (
+          <RoundButton {...wholeCountry} />
+        ) : (
+          <Button
+            kind="floating"
+            {...wholeCountry}
+            style={styles.wholeCountry}
+          />
+        )}
         <RoundButton
           icon="ios-share"
           label={t(common.share)}

@@ -8,6 +8,7 @@ import {Tappable} from '../../components/Tappable';
 import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useNames} from '../../hooks/useNames';
 import {colors, floating, pressed} from '../../lib/theme';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -34,6 +35,7 @@ export function Tally(props: {
   const {coverage, territory} = props;
   const {t, number, percent} = useFormat();
   const {nameOf} = useNames();
+  const isTextLarge = useIsTextLarge();
   const navigation = useAppNavigation();
   const {boundaries} = useServices();
   const total = (territory ?? boundaries).dongCount;
@@ -43,6 +45,13 @@ export function Tally(props: {
     territory?.level === 'district'
       ? t(m.left, {count: total - count})
       : percent(part);
+
+  const figures = (
+    <Text variant="strong">
+      {number(count)}
+      <Text variant="detail"> / {number(total)}</Text>
+    </Text>
+  );
 
   return (
     <Tappable
@@ -56,31 +65,28 @@ export function Tally(props: {
     >
       <View style={styles.facts}>
         <View style={styles.line}>
-          <Text
-            variant="strong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.grow}
-          >
+          <Text variant="strong" numberOfLines={1} style={styles.grow}>
             {territory ? nameOf(territory) : t(m.country)}
           </Text>
-          <Text variant="strong" maxFontSizeMultiplier={1.4}>
-            {number(count)}
-            <Text variant="detail" maxFontSizeMultiplier={1.4}>
-              {' '}
-              / {number(total)}
-            </Text>
-          </Text>
+          {!isTextLarge && figures}
         </View>
         <View style={styles.line}>
-          <View style={styles.grow}>
-            <ProgressBar percent={part} />
-          </View>
-          <Text variant="label" color={colors.accent}>
-            {count === total ? t(m.finished) : status}
-          </Text>
+          {isTextLarge ? (
+            figures
+          ) : (
+            <>
+              <View style={styles.grow}>
+                <ProgressBar percent={part} />
+              </View>
+              <Text variant="label" color={colors.accent}>
+                {count === total ? t(m.finished) : status}
+              </Text>
+            </>
+          )}
         </View>
-        {coverage.dongs.size === 0 && <Text variant="detail">{t(m.hint)}</Text>}
+        {coverage.dongs.size === 0 && (
+          <Text variant={isTextLarge ? 'caption' : 'detail'}>{t(m.hint)}</Text>
+        )}
       </View>
       <Icon name="chevron-right" color={colors.outline} />
     </Tappable>
