@@ -49,8 +49,10 @@ test('polygons at zoom 11 and dots at 10.9, with no wait between', async ({
   const besideTheDot = [walked.centre[0] + 0.006, walked.centre[1]];
   await map.jumpTo([129, 35.2], 11);
   await map.settled();
-  await map.jumpTo(walked.centre, 10.9);
-  await map.settled();
+  for (const zoom of [10.7, 10.9]) {
+    await map.jumpTo(walked.centre, zoom);
+    await map.settled();
+  }
   const frames = await map.film([walked.centre, besideTheDot], [11]);
   expect(
     [frames[0], frames.at(-1)].map(({colours}) => colours.map(isWalked)),

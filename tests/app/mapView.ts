@@ -1,5 +1,5 @@
 import {MapView, ShapeSource} from '@rnmapbox/maps';
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';
 import {stroll} from '../support/paths';
 import {T0} from '../support/records';
@@ -35,6 +35,11 @@ export const codesOf = (kind, id = 'dongs') =>
   featuresOf(id, kind)
     .map(({properties}) => properties.code)
     .sort();
+
+export const namesOnMap = () =>
+  within(screen.getByTestId('map'))
+    .getAllByText(/./, {includeHiddenElements: true})
+    .map(text => text.props.children);
 
 export function lastMove() {
   const [, stop] = moves.mock.lastCall;

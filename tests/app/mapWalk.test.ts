@@ -12,6 +12,7 @@ import {
   featuresOf,
   lastMove,
   layOutMap,
+  namesOnMap,
   near,
   openMap,
   pan,
@@ -60,9 +61,7 @@ test('opens where they last walked, before any fix', async () => {
   await startWalk();
   await layOutMap();
   expect(codesOf('visited')).toEqual([codeOf(100)]);
-  expect(
-    screen.getByText(nameOf(100), {includeHiddenElements: true}),
-  ).toBeTruthy();
+  expect(namesOnMap()).toContain(nameOf(100));
 });
 
 test('follows the walker until they pan, and again after Recentre', async () => {

@@ -10,7 +10,7 @@ export type Regions = Record<(typeof LEVELS)[number], Region | null>;
 export const NO_REGIONS: Regions = {dots: null, district: null, dong: null};
 
 /** Dongs are sent this much of a zoom early, so that they are there in time. */
-const LEAD = 0.25;
+const LEAD = 0.5;
 /** A region is renewed once the view has used this much of its margin. */
 const RENEW_AT = 0.7;
 /** Dots stand in for shapes that are on their way, so they reach well beyond the view. */
@@ -19,7 +19,7 @@ const EVERYWHERE: Box = [-180, -90, 180, 90];
 
 /** How many views across a region is: a close view holds few shapes, so it can afford more. */
 const scaleAt = (zoom: number) =>
-  clamp(1.18 * 2 ** ((zoom - CLOSE_ZOOM) * 0.6), 1.18, 4);
+  clamp(1.18 * 2 ** ((zoom - CLOSE_ZOOM) * 0.5), 1.18, 4);
 
 /** The detail of a region's shapes. The views that take in the most can spare the most. */
 export function detailOf({zoom}: Region): number {
@@ -43,18 +43,18 @@ export function coverView(held: Regions, camera: Camera, size: Size): Regions {
     held.dots?.zoom === halfZoom(zoom)
       ? held.dots
       : {box: EVERYWHERE, zoom: halfZoom(zoom)};
+  const isFar = zoom >= DISTRICT_ZOOM && zoom < CLOSE_ZOOM;
+  const district = isFar ? cover(held.district, zoom) : held.district;
+  // Sending ahead waits for a turn in which the districts need no work.
+  const needsDongs =
+    zoom >= CLOSE_ZOOM ||
+    (zoom >= CLOSE_ZOOM - LEAD && district === held.district);
   return {
     dots:
       zoom < CITY_ZOOM
         ? mergedDots()
         : cover(held.dots, Math.min(zoom, DOTS_ZOOM)),
-    district:
-      zoom >= DISTRICT_ZOOM && zoom < CLOSE_ZOOM
-        ? cover(held.district, zoom)
-        : held.district,
-    dong:
-      zoom >= CLOSE_ZOOM - LEAD
-        ? cover(held.dong, Math.max(zoom, CLOSE_ZOOM))
-        : held.dong,
+    district,
+    dong: needsDongs ? cover(held.dong, Math.max(zoom, CLOSE_ZOOM)) : held.dong,
   };
 }

@@ -18,7 +18,7 @@ const EDGE = 3;
 /** The walker and a route's ends, with a little air. */
 const MARK_SIZE = {width: 26, height: 26};
 /** About how many spots are tried across an area. */
-const SPOTS_ACROSS = 7;
+const SPOTS_ACROSS = 6;
 
 /** Where a name may stand, best first. Each list is made only if those before it fail. */
 export type Spots = ((name: Size) => Point[])[];
@@ -119,12 +119,12 @@ export function createBoard({camera, size, insets}: Viewport, marks: LonLat[]) {
     const rings = sheet.shape(area).flat();
     const top = Math.max(room.top, pointOf([bounds[0], bounds[3]]).y);
     const bottom = Math.min(room.bottom, pointOf([bounds[0], bounds[1]]).y);
+    const xOf = (lon: number) => room.left + (lon - box[0]) * pointsAcross;
     const spots: (Point & {cost: number; isRoomy: boolean})[] = [];
     let [sumX, sumY] = [0, 0];
     for (let y = onGrid(top, originY, stepY); y < bottom; y += stepY) {
       const edges = crossings(rings, positionOf({x: 0, y})[1]);
       for (let edge = 0; edge < edges.length; edge += 2) {
-        const xOf = (lon: number) => room.left + (lon - box[0]) * pointsAcross;
         const from = Math.max(room.left, xOf(edges[edge]!));
         const to = Math.min(room.right, xOf(edges[edge + 1]!));
         for (let x = onGrid(from, originX, stepX); x < to; x += stepX) {

@@ -13,7 +13,7 @@ const MIN_DISTRICT_SIDE = 110;
 const MIN_DONG_SIDE = 14;
 const MIN_NAME_WIDTH = 24;
 /** Besides those that are left to finish a district, only the largest and most central are tried. */
-const MAX_CANDIDATES = 90;
+const MAX_CANDIDATES = 70;
 /** Looking for a second spot is the costly part, so it is done for only so many. */
 const MAX_SEARCHES = 10;
 

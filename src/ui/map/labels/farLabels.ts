@@ -22,6 +22,9 @@ const CALLOUT_ZOOM = 5.9;
 const CALLOUT_PITCH = 27;
 const CALLOUT_GAP = 10;
 const MIN_SIDE = 24;
+/** Of a whole province's districts, only the largest so many are tried. */
+const MAX_TRIED = 24;
+const SEARCH_SIDE = 50;
 const SMALL_PROVINCE_SIDE = 70;
 /** A district outside the province in view needs this much of the screen. */
 const MIN_OUTSIDER_SIDE = 50;
@@ -75,7 +78,11 @@ function placeTerritories(
         length,
       ),
       division: territory,
-      spots: [beside, centre, within, nudged],
+      // A small place has no more spots than the nudges try, at a fraction of the cost.
+      spots:
+        Math.max(width, height) < SEARCH_SIDE
+          ? [beside, centre, nudged]
+          : [beside, centre, within, nudged],
     });
   }
 }
@@ -109,11 +116,17 @@ export function placeDistrictLabels(scene: Scene, board: Board) {
       .map(area => boundaries.provinces[area]!)
       .filter(other => other !== province);
     // Few will fit, so the walker's own come first.
-    placeTerritories(scene, board, [...inside.filter(isStarted), ...others]);
+    placeTerritories(scene, board, [
+      ...inside.filter(isStarted).slice(-MAX_TRIED),
+      ...others,
+    ]);
     placeTerritories(
       scene,
       board,
-      inside.filter(each => !isStarted(each)).reverse(),
+      inside
+        .filter(each => !isStarted(each))
+        .reverse()
+        .slice(0, MAX_TRIED),
     );
     return;
   }
