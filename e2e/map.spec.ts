@@ -99,6 +99,10 @@ for (const [locale, width, height] of [
       ]) {
         const {x, y} = await map.toPage(place);
         expect(await map.isDrawnAt(layer, place)).toBe(true);
+        expectApart([
+          ...(await map.labels()),
+          {text: place, left: x, right: x, top: y, bottom: y},
+        ]);
         expect(
           Math.min(x, width - x, y - above.y - above.height, below.y - y),
         ).toBeGreaterThan(16);

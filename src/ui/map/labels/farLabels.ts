@@ -3,12 +3,11 @@ import type {
   Province,
   Territory,
 } from '../../../core/boundaries/pack';
-import {clamp, type Point, type Size} from '../camera';
+import type {Size} from '../camera';
 import {provinceOf} from '../focus';
-import {MAINLAND, remoteIslands} from '../geography';
 import {CITY_ZOOM} from '../zooms';
 import type {Board} from './board';
-import {measure} from './label';
+import {placeCallouts, placeIslands} from './callouts';
 import {spotsOf, territoryFace, type Scene} from './scene';
 
 /** From here up there is room for "Mapo-gu", not just "Mapo". */
@@ -19,8 +18,6 @@ const BANNER_ZOOM = 10.4;
 const DOT_GAP = 8;
 /** Below this the provinces are too small to carry their names. */
 const CALLOUT_ZOOM = 5.9;
-const CALLOUT_PITCH = 27;
-const CALLOUT_GAP = 10;
 const MIN_SIDE = 24;
 /** Of a whole province's districts, only the largest so many are tried. */
 const MAX_TRIED = 24;
@@ -184,14 +181,7 @@ export function placeProvinceLabels(scene: Scene, board: Board) {
   const {boundaries, viewport} = scene;
   const {provinces} = boundaries;
   if (viewport.camera.zoom < CALLOUT_ZOOM) {
-    const isWest = ({centre}: Province) => centre[0] < MAINLAND.divide;
-    placeColumn(scene, board, provinces.filter(isWest), 'west');
-    placeColumn(
-      scene,
-      board,
-      provinces.filter(each => !isWest(each)),
-      'east',
-    );
+    placeCallouts(scene, board);
   } else {
     const extent = ({area}: Province) => {
       const [west, south, east, north] = boundaries.areas.province.box(area);
@@ -204,80 +194,4 @@ export function placeProvinceLabels(scene: Scene, board: Board) {
     );
   }
   placeIslands(scene, board);
-}
-
-/** Names stand in the sea, north to south, and leave the land to the dots. */
-function placeColumn(
-  scene: Scene,
-  board: Board,
-  provinces: Province[],
-  side: 'west' | 'east',
-) {
-  const {room} = board;
-  const outward = side === 'west' ? -1 : 1;
-  const shore = board.pointOf([MAINLAND[side], 36]).x + outward * CALLOUT_GAP;
-  const rows = provinces
-    .map(province => ({province, from: board.pointOf(province.centre), y: 0}))
-    .filter(
-      ({from: {x, y}}) =>
-        x > room.left && x < room.right && y > room.top && y < room.bottom,
-    )
-    .sort((a, b) => a.from.y - b.from.y);
-
-  // Pushed apart downwards, lifted back by the average push, and kept in the room.
-  rows.forEach((row, index) => {
-    row.y = Math.max(
-      row.from.y,
-      (rows[index - 1]?.y ?? -Infinity) + CALLOUT_PITCH,
-    );
-  });
-  const lift =
-    rows.reduce((sum, {y, from}) => sum + y - from.y, 0) / rows.length;
-
-  rows.forEach(({province, from, y: pushed}, index) => {
-    const face = territoryFace(scene, province, 'territory', 'short');
-    const half = measure(face).width / 2;
-    const x = clamp(
-      shore + outward * half,
-      room.left + half + 0.5,
-      room.right - half - 0.5,
-    );
-    const y = clamp(
-      pushed - lift,
-      room.top + (index + 0.5) * CALLOUT_PITCH,
-      room.bottom - (rows.length - index - 0.5) * CALLOUT_PITCH,
-    );
-    board.place({
-      key: province.code,
-      face,
-      division: province,
-      spots: [() => [{x, y}]],
-      leader: [from, {x: x - outward * half, y}],
-    });
-  });
-}
-
-/** Each stands above or below its island, so as not to hide it. */
-function placeIslands({boundaries, language}: Scene, board: Board) {
-  const {left, right} = board.room;
-  for (const {names, at, isNamedAbove} of remoteIslands(boundaries)) {
-    const island = board.pointOf(at);
-    if (island.x < left || island.x > right) continue;
-    const beside = ({width}: Size): Point[] =>
-      (isNamedAbove ? [-12, 12, -24, -36] : [12, -12]).flatMap(drop =>
-        [0, width / 2 + 4].map(shift => ({
-          x: clamp(
-            island.x + shift,
-            left + width / 2 + 0.5,
-            right - width / 2 - 0.5,
-          ),
-          y: island.y + drop,
-        })),
-      );
-    board.place({
-      key: names.en,
-      face: {kind: 'quiet', text: names[language]},
-      spots: [beside],
-    });
-  }
 }
