@@ -6,7 +6,6 @@ import {
   placeOf,
   seededRandom,
   stroll,
-  tour,
   wander,
 } from '../../tests/support/paths';
 import {boundaries} from './app';
@@ -37,10 +36,6 @@ export function dongsNearest(place: Place, count: number) {
     .slice(0, count)
     .map(({dong}) => dong);
 }
-
-/** One walk, a year ago, that visits each of these dongs. */
-export const visiting = (dongs = allDongs) =>
-  tour(dongs.map(placeOf), Date.now() - 365 * DAY_MS);
 
 export const districtNamed = (name: string) =>
   boundaries.districts.find(district => district.name === name)!;

@@ -11,9 +11,8 @@ import type {
 import type {Shape} from '../../src/core/boundaries/areas';
 import {SURROUNDINGS} from '../../src/core/boundaries/format';
 import type {LonLat} from '../../src/core/geo';
-import {projectPath} from '../lib/files';
 
-const ATLAS = 'node_modules/world-atlas/countries-50m.json';
+const ATLAS = require.resolve('world-atlas/countries-50m.json');
 const NEIGHBOURS = [
   'North Korea',
   'Japan',
@@ -27,9 +26,7 @@ const OVERLAP_DEGREES = 0.06;
 
 /** The land around South Korea from Natural Earth, one shape an island. */
 export function landAbroad(): Shape[] {
-  const atlas = JSON.parse(
-    fs.readFileSync(projectPath(ATLAS), 'utf8'),
-  ) as Topology;
+  const atlas = JSON.parse(fs.readFileSync(ATLAS, 'utf8')) as Topology;
   const {geometries} = atlas.objects.countries as GeometryCollection<{
     name: string;
   }>;

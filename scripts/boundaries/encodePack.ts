@@ -6,15 +6,13 @@ import {
   PACK_SIGNATURE,
   UNITS_PER_DEGREE,
 } from '../../src/core/boundaries/format';
-import type {LonLat} from '../../src/core/geo';
+import {METRES_PER_DEGREE, type LonLat} from '../../src/core/geo';
 import {landAbroad} from './abroad';
 import {namesOf} from './names';
 import type {SourceDong} from './parseSource';
 import {dissolve, innerPoint, sizeOf, snapToGrid, toMesh} from './topology';
 import {writeAreas} from './writeAreas';
 import {writeList, writeTable} from './writeTable';
-
-const METRES_PER_DEGREE = 111_195;
 
 type Header = {version: string; edition: string; isStandIn: boolean};
 

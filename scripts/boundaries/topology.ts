@@ -7,14 +7,13 @@ import type {Shape} from '../../src/core/boundaries/areas';
 import {
   degreesPerPoint,
   MAX_RANK,
+  SQUASH,
   UNITS_PER_DEGREE,
 } from '../../src/core/boundaries/format';
 import {boxAround, type LonLat} from '../../src/core/geo';
 
 // Everything here is in the pack's integer units.
 
-/** How much shorter a degree of longitude is than one of latitude, in Korea. */
-const SQUASH = 0.81;
 /** An islet is left out while it is fewer points across than this. */
 const MIN_ISLET = 1.5;
 

@@ -9,7 +9,7 @@ export function metresBetween(a: Place, b: Place): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], {units: 'meters'});
 }
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Distance on a flat map: many times faster, and as good over a few kilometres. */

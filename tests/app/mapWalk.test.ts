@@ -2,7 +2,7 @@ import {MapView} from '@rnmapbox/maps';
 import {screen, within} from '@testing-library/react-native';
 import {notificationAsync} from 'expo-haptics';
 import * as nextDong from '../../src/core/progress/nextDong';
-import * as features from '../../src/ui/map/features';
+import * as geojson from '../../src/ui/map/features/geojson';
 import * as labels from '../../src/ui/map/labels/chooseLabels';
 import {offset, stroll} from '../support/paths';
 import {T0} from '../support/records';
@@ -229,7 +229,7 @@ describe.each([
     await hide();
 
     const work = [
-      ...Object.keys(features).map(name => jest.spyOn(features, name)),
+      jest.spyOn(geojson, 'collect'),
       jest.spyOn(labels, 'chooseLabels'),
       jest.spyOn(nextDong, 'guide'),
     ].map(spy => spy.mockClear());

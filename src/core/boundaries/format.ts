@@ -20,6 +20,9 @@ export const MAX_RANK = 2 ** RANK_BITS - 1;
 /** The land abroad is cut off at this box. */
 export const SURROUNDINGS: Box = [110, 19, 150, 54];
 
+/** The length of a degree of longitude in Korea, against one of latitude. */
+export const SQUASH = 0.81;
+
 /** Degrees of longitude to a point of the screen. */
 export const degreesPerPoint = (zoom: number) => 360 / 512 / 2 ** zoom;
 

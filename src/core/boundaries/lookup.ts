@@ -2,6 +2,7 @@ import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {multiPolygon} from '@turf/helpers';
 import type {Feature, MultiPolygon} from 'geojson';
 import type {Areas, Shape} from './areas';
+import {towardsEdge} from './edge';
 
 /** A walk stays among a few dongs, so a small cache of shapes is enough. */
 const MAX_DECODED_SHAPES = 24;
@@ -38,14 +39,12 @@ export function createLookup(areas: Areas) {
     }
     testedLon = lon;
     testedLat = lat;
-    clearanceSquared =
+    // In plain degrees, the plane in which the polygons are tested.
+    const [dx, dy] =
       found < 0
-        ? 0
-        : squaredDistanceToEdge(
-            polygonOf(found).geometry.coordinates as Shape,
-            lon,
-            lat,
-          );
+        ? [0, 0]
+        : towardsEdge(polygonOf(found).geometry.coordinates as Shape, lon, lat);
+    clearanceSquared = dx * dx + dy * dy;
     return found;
   }
 
@@ -54,38 +53,4 @@ export function createLookup(areas: Areas) {
     const dy = lat - testedLat;
     return dx * dx + dy * dy < clearanceSquared ? found : test(lon, lat);
   };
-}
-
-/** In plain degrees, the plane in which the polygons are tested. */
-function squaredDistanceToEdge(shape: Shape, x: number, y: number): number {
-  let nearest = Infinity;
-  let reach = Infinity;
-  for (const rings of shape) {
-    for (const ring of rings) {
-      let bx = ring[0]![0] - x;
-      let by = ring[0]![1] - y;
-      for (let i = 1, length = ring.length; i < length; i++) {
-        const ax = bx;
-        const ay = by;
-        const end = ring[i]!;
-        bx = end[0] - x;
-        by = end[1] - y;
-        // Most edges lie wholly to one side, beyond the nearest so far.
-        if (ax > reach ? bx > reach : ax < -reach && bx < -reach) continue;
-        if (ay > reach ? by > reach : ay < -reach && by < -reach) continue;
-
-        const dx = bx - ax;
-        const dy = by - ay;
-        const along = -(ax * dx + ay * dy) / (dx * dx + dy * dy);
-        const clamped = along > 0 ? (along < 1 ? along : 1) : 0;
-        const px = ax + clamped * dx;
-        const py = ay + clamped * dy;
-        if (px * px + py * py < nearest) {
-          nearest = px * px + py * py;
-          reach = Math.sqrt(nearest);
-        }
-      }
-    }
-  }
-  return nearest;
 }

@@ -1,10 +1,11 @@
+import {towardsEdge} from '../boundaries/edge';
+
 import type {Boundaries, Dong} from '../boundaries/pack';
-import {metresBetween, type Box, type LonLat} from '../geo';
+import {METRES_PER_DEGREE, metresBetween, type Box, type LonLat} from '../geo';
 
 /** A dong, and the nearest point of its border. */
 export type Approach = {dong: Dong; border: LonLat; metres: number};
 
-const METRES_PER_DEGREE = 111_195;
 const FIRST_REACH_M = 400;
 /** Farther than any two dongs are apart. */
 const LAST_REACH_M = 1_000_000;
@@ -22,30 +23,9 @@ export function approach(
 ): Approach {
   const [lon, lat] = from;
   const squash = cosine((lat + dong.centre[1]) / 2);
-  let least = Infinity;
-  let [nearX, nearY] = [0, 0];
-  for (const ring of boundaries.areas.dong.shape(dong.area).flat()) {
-    let bx = (ring[0]![0] - lon) * squash;
-    let by = ring[0]![1] - lat;
-    for (let index = 1, length = ring.length; index < length; index++) {
-      const ax = bx;
-      const ay = by;
-      bx = (ring[index]![0] - lon) * squash;
-      by = ring[index]![1] - lat;
-      const dx = bx - ax;
-      const dy = by - ay;
-      const along = -(ax * dx + ay * dy) / (dx * dx + dy * dy);
-      const part = along > 0 ? (along < 1 ? along : 1) : 0;
-      const x = ax + part * dx;
-      const y = ay + part * dy;
-      if (x * x + y * y < least) {
-        least = x * x + y * y;
-        nearX = x;
-        nearY = y;
-      }
-    }
-  }
-  const border: LonLat = [lon + nearX / squash, lat + nearY];
+  const shape = boundaries.areas.dong.shape(dong.area);
+  const [east, north] = towardsEdge(shape, lon, lat, squash);
+  const border: LonLat = [lon + east, lat + north];
   return {dong, border, metres: between(from, border)};
 }
 

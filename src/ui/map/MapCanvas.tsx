@@ -24,11 +24,11 @@ import {prepareMapbox} from '../../device/mapbox';
 import {MAX_ZOOM, MIN_ZOOM, type Camera} from './camera';
 import type {CanvasProps} from './canvas';
 import {MapLabel} from './labels/MapLabel';
+import type {Layer} from './style/builders';
 import {
   SOURCE_IDS,
   SOURCE_LAYERS,
   SOURCE_OPTIONS,
-  type Layer,
   type SourceId,
 } from './style/layers';
 import {baseStyle, endOfTier} from './style/style';

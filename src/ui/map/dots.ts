@@ -1,5 +1,6 @@
-import {degreesPerPoint} from '../../core/boundaries/format';
+import {degreesPerPoint, SQUASH} from '../../core/boundaries/format';
 import type {Dong} from '../../core/boundaries/pack';
+import {METRES_PER_DEGREE} from '../../core/geo';
 import {clamp} from './camera';
 
 // No two dots ever touch. Each has its room: the largest radius that it may
@@ -7,9 +8,8 @@ import {clamp} from './camera';
 
 export const ROOM_ZOOM = 10;
 
-/** How much shorter a degree of longitude is than one of latitude, in Korea. */
-const SQUASH = 0.81;
-const METRES_PER_POINT = degreesPerPoint(ROOM_ZOOM) * 111_195 * SQUASH;
+const METRES_PER_POINT =
+  degreesPerPoint(ROOM_ZOOM) * METRES_PER_DEGREE * SQUASH;
 /** A radius, as a part of the distance between two dots. */
 const FILL = 0.45;
 /** Few sizes, so that many dots share one feature. */

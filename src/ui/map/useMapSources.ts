@@ -7,14 +7,15 @@ import {
   countryFeatures,
   districtFeatures,
   dongFeatures,
-  dotFeatures,
   highlightFeatures,
+} from './features/areas';
+import {dotFeatures, type Fills} from './features/dots';
+import {
   leaderFeatures,
   markFeatures,
   routeFeatures,
-  type Fills,
   type Marks,
-} from './features';
+} from './features/marks';
 import {provinceOf} from './focus';
 import type {Label} from './labels/label';
 import type {Regions} from './regions';

@@ -36,8 +36,6 @@ export type Label = Size & {
   leader?: LonLat[];
 };
 
-export const FINISHED_MARK = '✓';
-
 /** Pretendard Bold's advances, in ems, rounded up. */
 function emsOf(text: string) {
   let ems = 0;
@@ -53,7 +51,7 @@ function emsOf(text: string) {
 }
 
 export const countText = ({count, progress}: Face) =>
-  progress === 'finished' ? `${FINISHED_MARK} ${count}` : count;
+  progress === 'finished' ? `✓ ${count}` : count;
 
 export function measure(face: Face): Size {
   const {size, line, pad} = TYPE[face.kind];

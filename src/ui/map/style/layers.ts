@@ -1,27 +1,17 @@
 import {colors, mapColors} from '../../lib/theme';
 import {ROOM_ZOOM} from '../dots';
 import {CLOSE_ZOOM, DISTRICT_ZOOM} from '../zooms';
+import {circle, fill, line, onGround, onTop, type Layer} from './builders';
 import {
   byZoom,
   growing,
-  isOneOf,
   rgba,
-  ROUND,
   type Amount,
-  type Circle,
-  type Colour,
   type Expression,
-  type Fill,
-  type Line,
 } from './expressions';
 
 // Our own layers. None has a zoom range: a renderer builds such a layer only
 // once the camera is inside it, which leaves blank frames. They switch by opacity.
-
-export type Layer = (Fill | Line | Circle) & {
-  /** Under the base map, over its terrain, or over its landmarks too. */
-  tier: 'ground' | 'areas' | 'marks';
-};
 
 /** Depends on the zoom alone, since only then does it switch within the frame. */
 const between = (from: number, to = 24, opacity = 1) =>
@@ -31,72 +21,8 @@ const PROVINCE_VIEW = between(0, DISTRICT_ZOOM);
 const DISTRICT_VIEW = between(DISTRICT_ZOOM, CLOSE_ZOOM);
 const CLOSE_VIEW = between(CLOSE_ZOOM);
 
-/** Every feature has a `kind`, by which the layers pick it. */
-const ofKind = (kinds: string[]) => isOneOf('kind', ...kinds);
-
 const WALKED = ['visited', 'fresh', 'finished'];
 const LAND = ['area', 'outside', 'gap', ...WALKED];
-
-const fill = (
-  id: string,
-  kinds: string[],
-  color: Colour,
-  opacity: Amount,
-): Layer => ({
-  id,
-  type: 'fill',
-  tier: 'areas',
-  filter: ofKind(kinds),
-  paint: {
-    'fill-color': color,
-    'fill-opacity': opacity,
-    'fill-antialias': false,
-  },
-});
-
-const line = (
-  id: string,
-  kinds: string[],
-  [color, width]: [Colour, Amount],
-  opacity: Amount = 1,
-  more?: Line['paint'],
-): Layer => ({
-  id,
-  type: 'line',
-  tier: 'areas',
-  filter: ofKind(kinds),
-  layout: ROUND,
-  paint: {
-    'line-color': color,
-    'line-width': width,
-    'line-opacity': opacity,
-    ...more,
-  },
-});
-
-const circle = (
-  id: string,
-  kinds: string[],
-  [color, radius]: [Colour, Amount],
-  [rimColor, rimWidth]: [string, Amount],
-  opacity: Amount = 1,
-): Layer => ({
-  id,
-  type: 'circle',
-  tier: 'marks',
-  filter: ofKind(kinds),
-  paint: {
-    'circle-color': color,
-    'circle-radius': radius,
-    'circle-opacity': opacity,
-    'circle-stroke-color': rimColor,
-    'circle-stroke-width': rimWidth,
-    'circle-stroke-opacity': opacity,
-  },
-});
-
-const onGround = (layer: Layer): Layer => ({...layer, tier: 'ground'});
-const onTop = (layer: Layer): Layer => ({...layer, tier: 'marks'});
 
 /**
  * Each level brings its own sea, over the coarser level's coast. Sea and land

@@ -3,7 +3,8 @@ import type {Language} from '../../../core/boundaries/pack';
 import {GLYPH_URL, TILE_URL} from '../../../device/buildSettings';
 import {mapColors} from '../../lib/theme';
 import {landmarks, TERRAIN} from './baseLayers';
-import {SOURCE_IDS, SOURCE_LAYERS, SOURCE_OPTIONS, type Layer} from './layers';
+import type {Layer} from './builders';
+import {SOURCE_IDS, SOURCE_LAYERS, SOURCE_OPTIONS} from './layers';
 
 export const BASE_SOURCE = 'streets';
 

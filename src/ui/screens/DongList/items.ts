@@ -4,7 +4,7 @@ import type {
   Dong,
   Territory,
 } from '../../../core/boundaries/pack';
-import {metresBetween, type LonLat} from '../../../core/geo';
+import {roughMetres, type LonLat} from '../../../core/geo';
 
 export type Item = District | Dong;
 
@@ -15,7 +15,7 @@ function nearestFirst<T extends Item>(items: T[], from?: LonLat): T[] {
   return items
     .map(item => ({
       item,
-      metres: metresBetween(start, {lon: item.centre[0], lat: item.centre[1]}),
+      metres: roughMetres(start, {lon: item.centre[0], lat: item.centre[1]}),
     }))
     .sort((a, b) => a.metres - b.metres)
     .map(({item}) => item);

@@ -1,0 +1,46 @@
+import type {Shape} from './areas';
+
+/**
+ * The step in degrees from a position to the nearest point of a shape's edge.
+ * `squash` is the length of a degree of longitude, against one of latitude.
+ */
+export function towardsEdge(
+  shape: Shape,
+  x: number,
+  y: number,
+  squash = 1,
+): [number, number] {
+  let [east, north] = [0, 0];
+  let nearest = Infinity;
+  let reach = Infinity;
+  for (const rings of shape) {
+    for (const ring of rings) {
+      let bx = (ring[0]![0] - x) * squash;
+      let by = ring[0]![1] - y;
+      for (let i = 1, length = ring.length; i < length; i++) {
+        const ax = bx;
+        const ay = by;
+        const end = ring[i]!;
+        bx = (end[0] - x) * squash;
+        by = end[1] - y;
+        // Most edges lie wholly to one side, beyond the nearest so far.
+        if (ax > reach ? bx > reach : ax < -reach && bx < -reach) continue;
+        if (ay > reach ? by > reach : ay < -reach && by < -reach) continue;
+
+        const dx = bx - ax;
+        const dy = by - ay;
+        const along = -(ax * dx + ay * dy) / (dx * dx + dy * dy);
+        const clamped = along > 0 ? (along < 1 ? along : 1) : 0;
+        const px = ax + clamped * dx;
+        const py = ay + clamped * dy;
+        if (px * px + py * py < nearest) {
+          nearest = px * px + py * py;
+          reach = Math.sqrt(nearest);
+          east = px;
+          north = py;
+        }
+      }
+    }
+  }
+  return [east / squash, north];
+}
