@@ -7,7 +7,7 @@ import {boundaries, record, startOuting} from './outing';
 // Ordinary days, against the path that was really taken.
 
 const SEEDS = Array.from(
-  {length: Number(process.env.TRIP_SEEDS ?? 2)},
+  {length: Number(process.env.TRIP_SEEDS ?? 3)},
   (_, i) => i + 1,
 );
 const dongOf = ({lon, lat}) => boundaries.dongAt(lon, lat).code;
@@ -52,6 +52,8 @@ const DAYS = [
   [
     'a café for 40 minutes',
     t => t.walk(1200).under('indoors').stand(2400).under('open').walk(1200),
+    same,
+    0.1,
   ],
   ['towers', t => t.under('towers').walk(2600), same, 0.07],
   [
@@ -79,6 +81,28 @@ const DAYS = [
       ),
   ],
   ['freezes', t => t.walk(2400), f => every(f, 240, 90, frozen)],
+  [
+    'a position that sticks and trembles',
+    t => t.walk(2400),
+    f =>
+      every(f, 240, 80, (fix, first) =>
+        offset(first, (fix.t / 1000) % 2, (fix.t / 3000) % 2),
+      ),
+  ],
+  [
+    'jumps that fade away',
+    t => t.walk(2400),
+    f =>
+      every(f, 200, 80, (fix, first) =>
+        offset(fix, 0, 120 * Math.exp((first.t - fix.t) / 15_000)),
+      ),
+    0.07,
+  ],
+  [
+    'a position that keeps shifting',
+    t => t.walk(2400),
+    f => every(f, 110, 50, fix => offset(fix, -15, 25)),
+  ],
   ['a slow climb', t => t.walk(1000, 0.35), same, 0.1],
   [
     'a slow climb under trees',

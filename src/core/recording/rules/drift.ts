@@ -48,8 +48,8 @@ function dropFlukes(hops: Hop[], headway: Headway[]) {
     const origin = hops[first]!.from;
     let end = first;
     while (
-      headway[end] !== 'none' &&
       end < hops.length &&
+      !standsFrom(end, 1) &&
       roughMetres(origin, hops[end]!.to) < origin.roamM * MAX_FLUKE_ROAMS
     ) {
       end++;

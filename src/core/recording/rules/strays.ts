@@ -9,6 +9,8 @@ import type {Step} from './steps';
 
 const ESTABLISHED_MS = 60_000;
 const ESTABLISHED_M = 40;
+/** Among buildings the position shifts by this much, and either side may be right. */
+const MAX_SHIFT_M = 70;
 const MAX_UNSEEN_MPS = 2.2;
 /** Pieces that lead this many times farther out than onward are a detour. */
 const DETOUR_RATIO = 2;
@@ -63,4 +65,6 @@ export function findPieces(
 }
 
 const isLeap = (hop?: Hop) =>
-  hop !== undefined && (hop.isJump || hop.speed > MAX_UNSEEN_MPS);
+  hop !== undefined &&
+  hop.metres > MAX_SHIFT_M &&
+  (hop.isJump || hop.speed > MAX_UNSEEN_MPS);
