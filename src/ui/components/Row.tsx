@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsTextLarge} from '../hooks/useIsTextLarge';
 import {colors, pressed} from '../lib/theme';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -9,7 +10,7 @@ type Props = {
   title: string;
   detail?: string;
   leading?: ReactNode;
-  /** Shown after the text, or under it when there is no room. */
+  /** Shown after the text, or under it when large text leaves no room. */
   aside?: ReactNode;
   onPress?: () => void;
   /** The icon that says what pressing does. */
@@ -21,11 +22,12 @@ type Props = {
 /** A tall list row with a hairline under it. */
 export function Row(props: Props) {
   const {title, detail, onPress, cue = 'chevron-right'} = props;
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       {props.leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isTextLarge && styles.beside]}>
           <Text variant="strong">{title}</Text>
           {detail !== undefined && <Text variant="detail">{detail}</Text>}
         </View>
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   texts: {flexGrow: 1, flexShrink: 1, gap: 2},
+  beside: {flexBasis: 0},
 });

@@ -26,7 +26,7 @@ export function useFormat() {
     number: (value: number) => intl.formatNumber(value),
     /** Rounded down, so that it never shows a distance that has not been walked. */
     km: (metres: number) => {
-      const digits = metres < 1e6 ? 2 : 0;
+      const digits = metres < 1e5 ? 2 : metres < 1e6 ? 1 : 0;
       const shown = Math.floor(Math.round(metres) / 10 ** (3 - digits));
       return `${fixed(shown / 10 ** digits, digits)}\u00A0km`;
     },
