@@ -1,8 +1,11 @@
 import {expect, test} from '@playwright/test';
 import {metresBetween} from '../src/core/geo';
+import {toCoverage} from '../src/core/progress/coverage';
 import {nearestUnwalked} from '../src/core/progress/nextDong';
-import {project} from '../src/ui/map/camera';
+import {frame, project} from '../src/ui/map/camera';
 import {ROOM_ZOOM, roomOf} from '../src/ui/map/dots';
+import {chooseLabels} from '../src/ui/map/labels/chooseLabels';
+import {territoryShot} from '../src/ui/map/shots';
 import {seededRandom} from '../tests/support/paths';
 import {boundaries} from './support/app';
 import {allDongs} from './support/seeds';
@@ -92,6 +95,39 @@ test("no dong's dot can touch another's", () => {
       ),
   );
   expect(touching).toEqual([]);
+});
+
+test('Seoul has at least 20 of its districts named, however much is walked', () => {
+  const random = seededRandom(25);
+  const seoul = boundaries.provinces[0];
+  const insets = {top: 75, bottom: 84};
+  for (let round = 0; round < 80; round++) {
+    const size =
+      round % 2 ? {width: 320, height: 510} : {width: 390, height: 786};
+    const shares = boundaries.districts.map(() => (random() * round) / 30);
+    const walked = allDongs.filter(
+      ({district}) => random() < shares[district.area],
+    );
+    const labels = chooseLabels({
+      boundaries,
+      coverage: toCoverage(
+        boundaries,
+        walked.map(({code}) => code),
+      ),
+      language: round % 4 < 2 ? 'en' : 'ko',
+      viewport: {
+        camera: frame(territoryShot(boundaries, seoul), size, insets),
+        size,
+        insets,
+      },
+      focus: seoul,
+      featured: [],
+      marks: [],
+    });
+    expect(
+      labels.filter(({division}) => division.province === seoul).length,
+    ).toBeGreaterThanOrEqual(20);
+  }
 });
 
 test('every name is romanised', () => {

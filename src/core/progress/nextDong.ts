@@ -1,5 +1,4 @@
 import {towardsEdge} from '../boundaries/edge';
-
 import type {Boundaries, Dong} from '../boundaries/pack';
 import {METRES_PER_DEGREE, metresBetween, type Box, type LonLat} from '../geo';
 

@@ -13,7 +13,7 @@ import {measure, type Face, type Label} from './label';
 
 /** Views are costly, so a map has no more names than this. */
 export const MAX_LABELS = 40;
-const GAP = 1.5;
+const GAP = 0.5;
 const EDGE = 3;
 /** The walker and a route's ends, with a little air. */
 const MARK_SIZE = {width: 26, height: 26};
