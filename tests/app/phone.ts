@@ -17,7 +17,7 @@ import {lazyServices} from '../../src/device/services';
 import {App} from '../../src/ui/App';
 import {files} from '../fakes/fileSystem';
 import {resetAlbum} from '../fakes/images';
-import {endGpsProcess, gps, resetGps} from '../fakes/location';
+import {endGpsProcess, gps, resetGps, undeferred} from '../fakes/location';
 import {disk} from '../fakes/sqlite';
 import {callTask, screenless, tasks} from '../fakes/taskManager';
 import {recordHistory} from '../support/history';
@@ -166,7 +166,7 @@ export async function walk(fixes, {clockAheadMs = 0} = {}) {
   await act(async () => {
     for (const fix of fixes) {
       jest.setSystemTime(fix.t + clockAheadMs);
-      await callTask([fix]);
+      await callTask(undeferred([fix]));
     }
   });
   await settle();

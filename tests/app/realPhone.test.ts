@@ -247,6 +247,15 @@ describe('after the process dies', () => {
 });
 
 describe('a wrong clock', () => {
+  test('that steps back with the screen off holds up no fixes', async () => {
+    await startWalk();
+    await setAppState('background');
+    await walk(PATH.slice(0, 21));
+    stepClock(-HOUR);
+    await walk(PATH.slice(21).map(fix => ({...fix, t: fix.t - HOUR})));
+    expect(await theWalk()).toMatchObject({m: 900, s: 600});
+  });
+
   test.each([15 * MINUTE, -15 * MINUTE])(
     '%i ms off GPS time records the walk',
     async ms => {

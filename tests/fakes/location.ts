@@ -16,6 +16,8 @@ const FRESH = {
   /** Android's foreground service. It outlives the process, but the binding does not. */
   showsNotification: false,
   isBound: false,
+  deferred: [],
+  lastReportedAt: null,
 };
 
 export const gps = {...FRESH};
@@ -27,6 +29,19 @@ export function endGpsProcess() {
   // iOS knows only in memory that "Always" was asked for.
   const isRefused = gps.foreground === 'granted' && gps.background === 'denied';
   if (Platform.OS === 'ios' && isRefused) gps.background = 'undetermined';
+}
+
+/** In the background, fixes wait until their dates have moved on by the option's interval. */
+export function undeferred(fixes) {
+  gps.deferred.push(...fixes);
+  const {t} = fixes.at(-1);
+  const intervalMs = gps.running?.deferredUpdatesInterval ?? 0;
+  const isDue =
+    AppState.currentState === 'active' ||
+    t - (gps.lastReportedAt ?? t) >= intervalMs;
+  if (!isDue) return [];
+  gps.lastReportedAt = t;
+  return gps.deferred.splice(0);
 }
 
 const response = level => ({

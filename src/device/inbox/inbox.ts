@@ -1,5 +1,6 @@
 import {File, FileMode} from 'expo-file-system';
 import {Platform} from 'react-native';
+import type {Incoming} from '../../core/importing/streamWalks';
 import {removeIfPresent} from '../files';
 import {notes} from '../notes';
 import type {Inbox} from './types';
@@ -13,15 +14,13 @@ function clear() {
   removeIfPresent(new File(uri));
 }
 
-// A handle a piece, since Android's keeps no hold on the descriptor that it reads.
-async function readPiece(file: File, offset: number, length: number) {
+async function readWith<T>(file: File, take: (file: Incoming) => Promise<T>) {
   const handle = file.open(FileMode.ReadOnly);
-  try {
+  const read = async (offset: number, length: number) => {
     handle.offset = offset;
     return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
+  };
+  return take({size: file.size, read}).finally(() => handle.close());
 }
 
 export const inbox: Inbox = {
@@ -35,10 +34,7 @@ export const inbox: Inbox = {
     if (Platform.OS === 'ios') notes.write('importCopy', file.uri);
     isReading = true;
     try {
-      return await take({
-        size: file.size,
-        read: (offset, length) => readPiece(file, offset, length),
-      });
+      return await readWith(file, take);
     } finally {
       isReading = false;
       clear();

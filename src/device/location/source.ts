@@ -7,6 +7,11 @@ import {notes} from '../notes';
 
 export const LOCATION_TASK = 'record-walk';
 const FIX_INTERVAL_MS = 2500;
+/**
+ * In the background, expo-location holds fixes back until the newest is this much
+ * later than the last one sent. At 0, dates that step back would stop the recording.
+ */
+const NEVER_DEFER_MS = -1e15;
 
 const m = defineMessages({
   title: {id: 'notification.title', defaultMessage: 'Recording your walk'},
@@ -25,6 +30,7 @@ async function start() {
     accuracy: Location.Accuracy.Highest,
     timeInterval: FIX_INTERVAL_MS,
     distanceInterval: 0,
+    deferredUpdatesInterval: NEVER_DEFER_MS,
     activityType: Location.ActivityType.Fitness,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
