@@ -32,7 +32,7 @@ export async function visitMapViews(
   await app.press('map.wholeCountry');
   await map.tapName(mapo.province);
   await atMap('city');
-  await map.tapName(mapo);
+  await map.jumpTo([126.91, 37.558], 11.1);
   await atMap('district');
   await app.tap(page.getByTestId('tally'));
   await expect(page.getByRole('searchbox')).toBeVisible();

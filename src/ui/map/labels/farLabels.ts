@@ -27,7 +27,7 @@ const SMALL_PROVINCE_SIDE = 70;
 const MIN_OUTSIDER_SIDE = 50;
 
 /** A last resort: so near its centre that it still reads as that place's name. */
-const NUDGES = [6, 12].flatMap(step =>
+const NUDGES = [5, 10, 15].flatMap(step =>
   [
     [0, -1],
     [0, 1],
@@ -47,13 +47,15 @@ function placeTerritories(
 ) {
   const {zoom} = scene.viewport.camera;
   const isRoomy = zoom >= FULL_NAME_ZOOM;
+  // Farther out, the longer ones would carry a name into the next district.
+  const nudges = zoom < CITY_ZOOM ? NUDGES.slice(0, 8) : NUDGES;
   for (const territory of territories) {
     if (board.isFull()) return;
     const length = isRoomy && territory.level === 'district' ? 'full' : 'short';
     const {centre, within} = spotsOf(scene, board, territory);
     const {x, y} = board.pointOf(territory.centre);
     const nudged = () =>
-      NUDGES.map(([east, south]) => ({x: x + east!, y: y + south!}));
+      nudges.map(([east, south]) => ({x: x + east!, y: y + south!}));
     // A name on top of a small province would hide all of its dots.
     const {width, height} = board.visibleSize(
       scene.boundaries.areas[territory.level].box(territory.area),
