@@ -20,6 +20,22 @@ const NO_PLATFORM = ban(
   'expo*',
 );
 
+const UI_LAYERS = [
+  'lib',
+  'contexts',
+  'routes',
+  'hooks',
+  'components',
+  'map',
+  'screens',
+  'navigation',
+];
+const noLayerAbove = layer => ({
+  regex: `^(\\.\\./)+(${UI_LAYERS.slice(UI_LAYERS.indexOf(layer) + 1).join('|')})(/|$)`,
+  caseSensitive: true,
+  message: `Imports in ui run ${[...UI_LAYERS].reverse().join(' → ')}.`,
+});
+
 const restrictImports = (files, ...patterns) => ({
   files: [files],
   ignores: JEST_FILES,
@@ -90,7 +106,19 @@ export default defineConfig(
   restrictImports('src/device/**', NO_NODE, NO_MAPBOX, NO_UI),
   restrictImports('src/device/{mapbox,tileCache}.ts', NO_NODE, NO_UI),
   restrictImports('src/ui/**', NO_NODE, NO_MAPBOX),
-  restrictImports('src/ui/map/MapCanvas.tsx', NO_NODE),
+  ...UI_LAYERS.map(layer =>
+    restrictImports(
+      `src/ui/${layer}/**`,
+      NO_NODE,
+      NO_MAPBOX,
+      noLayerAbove(layer),
+    ),
+  ),
+  restrictImports('src/ui/map/MapCanvas.tsx', NO_NODE, noLayerAbove('map')),
+  restrictImports(
+    'scripts/**',
+    ban('Tests import scripts, not the reverse.', '**/tests/**'),
+  ),
   {
     name: 'tests',
     files: JEST_FILES,

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {offset, placeOf, stroll} from '../tests/support/paths';
+import {offset, centreOf, stroll} from '../tests/support/paths';
 import {boundaries, test} from './support/app';
 import {CITY_HALL, dongsNearest} from './support/seeds';
 
@@ -8,7 +8,7 @@ const DAY = 86_400_000;
 /** One walk with fixes in exactly this many dongs, and none on the way between. */
 const walkInDongs = count =>
   dongsNearest(CITY_HALL, count).flatMap((dong, index) =>
-    stroll(placeOf(dong), Date.now() - (100 - index * 2) * 3_600_000, 11),
+    stroll(centreOf(dong), Date.now() - (100 - index * 2) * 3_600_000, 11),
   );
 
 async function exportedWalks(app) {

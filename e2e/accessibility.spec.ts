@@ -1,19 +1,22 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {test} from './support/app';
+import {visitRecordScreens} from './support/recordScreens';
 import {visitEveryScreen} from './support/screens';
 
 test.use({locale: 'ko', contextOptions: {reducedMotion: 'reduce'}});
 
-test('no screen has a serious axe finding', async ({app, page}) => {
-  test.slow();
-  const findings = [];
-  await visitEveryScreen(app, async screen => {
-    const {violations} = await new AxeBuilder({page}).analyze();
-    for (const {id, impact, nodes} of violations) {
-      if (impact !== 'serious' && impact !== 'critical') continue;
-      findings.push(`${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`);
-    }
+for (const visit of [visitEveryScreen, visitRecordScreens]) {
+  test(`${visit.name} meets no serious axe finding`, async ({app, page}) => {
+    test.slow();
+    const findings = [];
+    await visit(app, async screen => {
+      const {violations} = await new AxeBuilder({page}).analyze();
+      for (const {id, impact, nodes} of violations) {
+        if (impact !== 'serious' && impact !== 'critical') continue;
+        findings.push(`${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`);
+      }
+    });
+    expect(findings).toEqual([]);
   });
-  expect(findings).toEqual([]);
-});
+}

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {placeOf, stroll} from '../tests/support/paths';
+import {centreOf, stroll} from '../tests/support/paths';
 import {boundaries, test} from './support/app';
 import {codesOf, isWalked, mapOn, openMap} from './support/map';
 import {districtNamed, dongNamed, fromMangwon} from './support/seeds';
@@ -207,7 +207,7 @@ test('the camera stays where it was left, until a walk or Delete all', async ({
   const busan = dongNamed('해운대구', '우1동');
   await app.tab('title.home');
   await app.startWalk();
-  await app.feed(t => stroll(placeOf(busan), t, 5));
+  await app.feed(t => stroll(centreOf(busan), t, 5));
   await app.endWalk();
   await app.press('common.save');
   await app.tab('title.map');
@@ -233,7 +233,7 @@ test.describe('in Los Angeles', () => {
     page,
   }) => {
     await app.seed([
-      stroll(placeOf(dohwa), Date.parse('2026-05-12T09:00+09:00'), 5),
+      stroll(centreOf(dohwa), Date.parse('2026-05-12T09:00+09:00'), 5),
     ]);
     await app.open();
     await app.tab('title.map');

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {placeOf} from '../tests/support/paths';
+import {centreOf} from '../tests/support/paths';
 import {boundaries, test} from './support/app';
 import {codesOf, openMap} from './support/map';
 import {
@@ -33,8 +33,8 @@ test('a walk is led to the last dong of Mapo, and rewarded', async ({
   expect(boundaries.dongAt(...(await map.centre()))).toBe(yeomni);
 
   const path = throughStreets(
-    placeOf(yeomni),
-    placeOf(dohwa),
+    centreOf(yeomni),
+    centreOf(dohwa),
     (await app.now()) + 1000,
   );
   const crossing = path.findIndex(

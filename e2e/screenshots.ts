@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import {test, type App} from './support/app';
 import {visitMapViews} from './support/mapViews';
+import {visitRecordScreens} from './support/recordScreens';
 import {visitEveryScreen} from './support/screens';
 import {allDongs} from './support/seeds';
 
@@ -32,16 +33,17 @@ for (const locale of ['en', 'ko']) {
       contextOptions: {reducedMotion: 'reduce'},
     });
 
-    test('every screen', ({app}) =>
-      visitEveryScreen(app, name => shoot(app, `${locale}/${name}`)));
-
-    test('320 pt with 200% text', async ({app, page}) => {
-      await page.setViewportSize({width: 320, height: 568});
-      await page.addInitScript(doubleText);
-      await visitEveryScreen(app, name =>
-        shoot(app, `${locale}-large/${name}`),
+    for (const visit of [visitEveryScreen, visitRecordScreens]) {
+      test(visit.name, ({app}) =>
+        visit(app, name => shoot(app, `${locale}/${name}`)),
       );
-    });
+
+      test(`${visit.name} at 320 pt with 200% text`, async ({app, page}) => {
+        await page.setViewportSize({width: 320, height: 568});
+        await page.addInitScript(doubleText);
+        await visit(app, name => shoot(app, `${locale}-large/${name}`));
+      });
+    }
 
     for (const count of [5, 60, 260, allDongs.length]) {
       for (const viewport of count > 260 ? PHONES.slice(0, 1) : PHONES) {

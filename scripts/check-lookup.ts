@@ -3,12 +3,12 @@ import {multiPolygon} from '@turf/helpers';
 import fs from 'node:fs';
 import whichPolygon from 'which-polygon';
 import {boxAround, type LonLat} from '../src/core/geo';
-import {offset, seededRandom} from '../tests/support/paths';
 import {ensurePack} from './boundaries/ensurePack';
 import {openPack} from './boundaries/openPack';
 import {parseSource} from './boundaries/parseSource';
 import {projectPackOptions} from './boundaries/settings';
 import {runCommand} from './lib/command';
+import {offset, seededRandom} from './lib/sampling';
 
 // Holds the pack's lookup against an independent one over the untouched source:
 // at every dong's dot, across its box, and just over 1 m from its border.

@@ -8,8 +8,11 @@ import {runCommand} from './lib/command';
 
 type Messages = Record<string, string>;
 
+/** A word in braces, unless it is the text of one case of a plural or a select. */
 const placeholders = (message: string) =>
-  [...new Set(message.match(/(?<=\{)[a-z]\w*(?=[,}])/g))].sort().join();
+  [...new Set(message.match(/(?<=(?<!(\d|other) )\{)[a-z]\w*(?=[,}])/g))]
+    .sort()
+    .join();
 
 function compare(source: Messages, translation: Messages): string[] {
   return Object.keys({...source, ...translation}).flatMap(id => {

@@ -12,12 +12,12 @@ type Host = HTMLElement & {renderer: MapLibre};
 export function mapOn(page: Page) {
   const host = page.getByTestId('map').filter({visible: true}).last();
 
-  const toPage = (place: LonLat) =>
+  const toPage = (point: LonLat) =>
     host.evaluate((element: Host, at) => {
       const {x, y} = element.renderer.project(at);
       const {left, top} = element.getBoundingClientRect();
       return {x: x + left, y: y + top};
-    }, place);
+    }, point);
 
   const map = {
     host,
@@ -38,18 +38,18 @@ export function mapOn(page: Page) {
         layer,
       ),
 
-    isDrawnAt: (layer: string, place: LonLat) =>
+    isDrawnAt: (layer: string, point: LonLat) =>
       host.evaluate(
         ({renderer}: Host, [id, at]) =>
           !!renderer.getLayer(id) &&
           renderer.queryRenderedFeatures(renderer.project(at), {layers: [id]})
             .length > 0,
-        [layer, place] as const,
+        [layer, point] as const,
       ),
 
     /**
      * Takes the camera through these zooms, one a frame as in a pinch, and gives
-     * the colour at each place in every frame drawn. Off screen it is null.
+     * the colour at each point in every frame drawn. Off screen it is null.
      */
     film: (places: LonLat[], zooms: number[] = []) =>
       host.evaluate(
@@ -69,8 +69,8 @@ export function mapOn(page: Page) {
               gl.UNSIGNED_BYTE,
               pixels,
             );
-            const colours = all.map(place => {
-              const {x, y} = renderer.project(place).mult(devicePixelRatio);
+            const colours = all.map(point => {
+              const {x, y} = renderer.project(point).mult(devicePixelRatio);
               if (x < 0 || x >= width || y < 1 || y >= height) return null;
               const at = (Math.floor(height - y) * width + Math.floor(x)) * 4;
               return Array.from(pixels.subarray(at, at + 3));
@@ -88,8 +88,8 @@ export function mapOn(page: Page) {
         [places, zooms] as const,
       ),
 
-    colourAt: async (place: LonLat) =>
-      (await map.film([place]))[0]!.colours[0]!,
+    colourAt: async (point: LonLat) =>
+      (await map.film([point]))[0]!.colours[0]!,
 
     /** The names on screen, each with its box on the page. */
     labels: () =>
@@ -109,8 +109,8 @@ export function mapOn(page: Page) {
         {center, zoom},
       ),
 
-    async tap(place: LonLat) {
-      const {x, y} = await toPage(place);
+    async tap(point: LonLat) {
+      const {x, y} = await toPage(point);
       await page.mouse.click(x, y);
     },
 

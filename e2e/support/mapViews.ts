@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {placeOf} from '../../tests/support/paths';
+import {centreOf} from '../../tests/support/paths';
 import {boundaries, type App} from './app';
 import {openMap} from './map';
 import {
@@ -46,7 +46,7 @@ export async function visitMapViews(
   await app.tab('title.home');
   await app.startWalk();
   const [start, end] = ['대흥동', '도화동'].map(name =>
-    placeOf(dongNamed('마포구', name)),
+    centreOf(dongNamed('마포구', name)),
   );
   const path = throughStreets(start!, end!, (await app.now()) + 1000);
   const crossing = path.findIndex(

@@ -1,9 +1,9 @@
 import type {Dong} from '../../src/core/boundaries/pack';
-import {metresBetween, type Place} from '../../src/core/geo';
+import {metresBetween, type GeoPoint} from '../../src/core/geo';
 import {
   fixAt,
   offset,
-  placeOf,
+  centreOf,
   seededRandom,
   stroll,
   wander,
@@ -29,9 +29,9 @@ export const allDongs = Array.from({length: boundaries.dongCount}, (_, area) =>
   boundaries.dong(area),
 );
 
-export function dongsNearest(place: Place, count: number) {
+export function dongsNearest(place: GeoPoint, count: number) {
   return allDongs
-    .map(dong => ({dong, metres: metresBetween(place, placeOf(dong))}))
+    .map(dong => ({dong, metres: metresBetween(place, centreOf(dong))}))
     .sort((a, b) => a.metres - b.metres)
     .slice(0, count)
     .map(({dong}) => dong);
@@ -45,7 +45,7 @@ export const dongNamed = (district: string, name: string) =>
 /** The dongs of someone who lives in Mangwon, ranges out unevenly, and travels a little. */
 export function fromMangwon(count: number): Dong[] {
   const random = seededRandom(count);
-  const home = placeOf(dongNamed('마포구', '망원1동'));
+  const home = centreOf(dongNamed('마포구', '망원1동'));
   const trips = Array.from({length: Math.floor(count / 29)}, (_, trip) =>
     dongsNearest(TRIPS[trip % TRIPS.length]!, 4),
   ).flat();
@@ -55,7 +55,7 @@ export function fromMangwon(count: number): Dong[] {
     .map(dong => ({
       dong,
       cost:
-        (metresBetween(home, placeOf(dong)) + 2000) *
+        (metresBetween(home, centreOf(dong)) + 2000) *
         (dong.district.name === '마포구' ? 0.4 : luck[dong.district.area]!) *
         (0.7 + random() * 0.6),
     }))
@@ -69,13 +69,13 @@ export function fromMangwon(count: number): Dong[] {
 /** Each dong on a short walk of its own, ending yesterday. */
 export const oneWalkEach = (dongs: Dong[]) =>
   dongs.map((dong, index) =>
-    stroll(placeOf(dong), Date.now() - (dongs.length - index) * DAY_MS, 4, {
+    stroll(centreOf(dong), Date.now() - (dongs.length - index) * DAY_MS, 4, {
       stepM: 5,
     }),
   );
 
 /** A walk at 1.3 m/s between two places, which swings from side to side as streets do. */
-export function throughStreets(from: Place, to: Place, startAt: number) {
+export function throughStreets(from: GeoPoint, to: GeoPoint, startAt: number) {
   const count = Math.ceil(metresBetween(from, to) / 22);
   return Array.from({length: count + 1}, (_, step) => {
     const part = step / count;
@@ -95,7 +95,7 @@ export function season() {
   const lastEvening = new Date(Date.now() - DAY_MS).setUTCHours(10, 0);
   const home = dongsNearest(CITY_HALL, 200);
   const pick = (dongs: typeof home) =>
-    placeOf(dongs[Math.floor(random() * dongs.length)]!);
+    centreOf(dongs[Math.floor(random() * dongs.length)]!);
   return Array.from({length: 60}, (_, day) => {
     const isTrip = day % 5 < 3 && day < 55;
     const from = day === 59 ? CITY_HALL : pick(isTrip ? allDongs : home);

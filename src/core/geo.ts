@@ -2,10 +2,10 @@ import {distance} from '@turf/distance';
 
 export type LonLat = [lon: number, lat: number];
 export type Box = [west: number, south: number, east: number, north: number];
-export type Place = {lon: number; lat: number};
+export type GeoPoint = {lon: number; lat: number};
 
 /** Haversine distance. */
-export function metresBetween(a: Place, b: Place): number {
+export function metresBetween(a: GeoPoint, b: GeoPoint): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], {units: 'meters'});
 }
 
@@ -13,7 +13,7 @@ export const METRES_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Distance on a flat map: many times faster, and as good over a few kilometres. */
-export function roughMetres(a: Place, b: Place): number {
+export function roughMetres(a: GeoPoint, b: GeoPoint): number {
   const turn = Math.abs(b.lon - a.lon);
   const east =
     (turn > 180 ? 360 - turn : turn) * Math.cos(a.lat * RADIANS_PER_DEGREE);

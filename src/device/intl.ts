@@ -1,9 +1,6 @@
 import {getLocales, type Locale} from 'expo-localization';
 import {createIntl, type IntlShape} from 'react-intl';
-import shared from '../../messages/ko.json';
-import map from '../../messages/ko.map.json';
-
-const korean = {...shared, ...map};
+import korean from '../../messages/ko.json';
 
 /** The first of the phone's languages that the app speaks, or else English. */
 export function phoneIntl(locales: Locale[] = getLocales()): IntlShape {

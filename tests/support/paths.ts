@@ -1,20 +1,13 @@
+import {offset, seededRandom} from '../../scripts/lib/sampling';
 import type {Dong} from '../../src/core/boundaries/pack';
-import {metresBetween, type Place} from '../../src/core/geo';
+import {metresBetween, type GeoPoint} from '../../src/core/geo';
 import type {Fix} from '../../src/core/recording/fix';
 
-const METRES_PER_DEGREE = 111_195;
+export {offset, seededRandom};
 
-export const placeOf = ({centre: [lon, lat]}: Dong): Place => ({lon, lat});
+export const centreOf = ({centre: [lon, lat]}: Dong): GeoPoint => ({lon, lat});
 
-export function offset(from: Place, eastM: number, northM = 0): Place {
-  const shrink = Math.cos((from.lat * Math.PI) / 180);
-  return {
-    lat: from.lat + northM / METRES_PER_DEGREE,
-    lon: from.lon + eastM / (METRES_PER_DEGREE * shrink),
-  };
-}
-
-export const fixAt = ({lon, lat}: Place, t: number, accuracyM = 5): Fix => ({
+export const fixAt = ({lon, lat}: GeoPoint, t: number, accuracyM = 5): Fix => ({
   lon,
   lat,
   t,
@@ -23,7 +16,7 @@ export const fixAt = ({lon, lat}: Place, t: number, accuracyM = 5): Fix => ({
 
 /** `count` fixes heading east: by default 15 m and 10 s apart, a brisk walk. */
 export function stroll(
-  from: Place,
+  from: GeoPoint,
   startAt: number,
   count: number,
   {stepM = 15, stepMs = 10_000} = {},
@@ -34,7 +27,7 @@ export function stroll(
 }
 
 /** A steady 5 m/s from place to place, with a fix at each and at least every 100 s. */
-export function tour(places: Place[], startAt: number): Fix[] {
+export function tour(places: GeoPoint[], startAt: number): Fix[] {
   let t = startAt + 1000;
   return places.flatMap((to, index) => {
     const from = places[index - 1];
@@ -50,19 +43,9 @@ export function tour(places: Place[], startAt: number): Fix[] {
   });
 }
 
-/** A repeatable stand-in for Math.random (mulberry32). */
-export function seededRandom(seed: number) {
-  return () => {
-    seed = (seed + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(seed ^ (seed >>> 15), seed | 1);
-    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
-
 /** A wandering walk at about 1.3 m/s with a fix every 3 s, a few of them inaccurate. */
 export function wander(
-  from: Place,
+  from: GeoPoint,
   startAt: number,
   count: number,
   random: () => number,

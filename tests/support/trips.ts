@@ -1,4 +1,4 @@
-import type {Place} from '../../src/core/geo';
+import type {GeoPoint} from '../../src/core/geo';
 import type {Fix} from '../../src/core/recording/fix';
 import {offset, seededRandom} from './paths';
 
@@ -21,14 +21,14 @@ type Fault = (fix: Fix, first: Fix) => Partial<Fix>;
 const WANDER_MEMORY_S = 45;
 
 export class Trip {
-  samples: (Place & {sky: Sky; isOnFoot: boolean})[] = [];
+  samples: (GeoPoint & {sky: Sky; isOnFoot: boolean})[] = [];
   walkedM = 0;
   private heading = Math.PI / 2;
   private sky: Sky = 'open';
   random: () => number;
 
   constructor(
-    private here: Place,
+    private here: GeoPoint,
     seed = 1,
   ) {
     this.random = seededRandom(seed);

@@ -9,11 +9,11 @@ const STREAK_DAYS = 7;
 
 export type Badge =
   | {kind: 'dongs' | 'distance' | 'streak'; goal: number}
-  | {kind: 'province'; place: Province}
-  | {kind: 'half' | 'complete'; place: District};
+  | {kind: 'province'; territory: Province}
+  | {kind: 'half' | 'complete'; territory: District};
 
 export const badgeId = (badge: Badge) =>
-  `${badge.kind}:${'goal' in badge ? badge.goal : badge.place.code}`;
+  `${badge.kind}:${'goal' in badge ? badge.goal : badge.territory.code}`;
 
 export const MILESTONE_BADGES: Badge[] = [
   ...DONG_MILESTONES.map((goal): Badge => ({kind: 'dongs', goal})),
@@ -26,12 +26,12 @@ export const provinceBadges = (
   boundaries: Boundaries,
   province: Province,
 ): Badge[] => [
-  {kind: 'province', place: province},
+  {kind: 'province', territory: province},
   ...boundaries.districts
     .filter(district => district.province === province)
-    .flatMap((place): Badge[] => [
-      {kind: 'half', place},
-      {kind: 'complete', place},
+    .flatMap((territory): Badge[] => [
+      {kind: 'half', territory},
+      {kind: 'complete', territory},
     ]),
 ];
 
@@ -77,13 +77,14 @@ async function awardForPlaces(sql: Sql, boundaries: Boundaries, award: Award) {
 
   const counts = new Map<District, number>();
   for (const {dong, at} of visits) {
-    const place = boundaries.dongByCode(dong)?.district;
-    if (!place) continue;
-    const count = (counts.get(place) ?? 0) + 1;
-    counts.set(place, count);
-    if (count === 1) award({kind: 'province', place: place.province}, at);
-    if (count * 2 > place.dongCount) award({kind: 'half', place}, at);
-    if (count === place.dongCount) award({kind: 'complete', place}, at);
+    const territory = boundaries.dongByCode(dong)?.district;
+    if (!territory) continue;
+    const count = (counts.get(territory) ?? 0) + 1;
+    counts.set(territory, count);
+    if (count === 1)
+      award({kind: 'province', territory: territory.province}, at);
+    if (count * 2 > territory.dongCount) award({kind: 'half', territory}, at);
+    if (count === territory.dongCount) award({kind: 'complete', territory}, at);
   }
 }
 

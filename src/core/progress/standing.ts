@@ -57,14 +57,14 @@ export function shortfallOf(
     case 'dongs':
       return badge.goal - coverage.dongs.size;
     case 'province':
-      return 1 - coverage.countIn(badge.place);
+      return 1 - coverage.countIn(badge.territory);
     case 'half':
       return (
-        Math.floor(badge.place.dongCount / 2) +
+        Math.floor(badge.territory.dongCount / 2) +
         1 -
-        coverage.countIn(badge.place)
+        coverage.countIn(badge.territory)
       );
     case 'complete':
-      return badge.place.dongCount - coverage.countIn(badge.place);
+      return badge.territory.dongCount - coverage.countIn(badge.territory);
   }
 }

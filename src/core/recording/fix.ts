@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type {Place} from '../geo';
+import type {GeoPoint} from '../geo';
 
 /** A position as the phone reports it. `t` is the fix's own time. */
-export type Fix = Place & {t: number; accuracyM: number | null};
+export type Fix = GeoPoint & {t: number; accuracyM: number | null};
 
 /** A fix that is fit to be stored, dated on the walk's own timeline. */
 export const GoodFix = v.object({

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type {Boundaries} from '../boundaries/pack';
 import type {Clock, ClockReading} from '../clock';
-import type {Place} from '../geo';
+import type {GeoPoint} from '../geo';
 import {deleteAllRecords, deleteWalk} from '../progress/deletion';
 import type {Database, Sql} from '../storage/database';
 import {createBacklog} from './backlog';
@@ -45,7 +45,7 @@ export type Recorder = Awaited<ReturnType<typeof openRecorder>>;
 export async function openRecorder(parts: Parts) {
   const {db, boundaries, clock, source} = parts;
   const {edition} = boundaries;
-  const dongAt = ({lon, lat}: Place) =>
+  const dongAt = ({lon, lat}: GeoPoint) =>
     boundaries.dongAt(lon, lat)?.code ?? null;
   const listeners = new Set<(update: RecorderUpdate) => void>();
   const backlog = createBacklog(changes =>

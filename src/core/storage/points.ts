@@ -1,7 +1,7 @@
-import type {Place} from '../geo';
+import type {GeoPoint} from '../geo';
 import type {Sql} from './database';
 
-export type TrackPoint = Place & {
+export type TrackPoint = GeoPoint & {
   t: number;
   accuracyM: number;
   accepted: boolean;
@@ -9,7 +9,7 @@ export type TrackPoint = Place & {
   dongCode: string | null;
 };
 
-export type RoutePoint = Place & {segment: number};
+export type RoutePoint = GeoPoint & {segment: number};
 
 /** Coordinates are stored as whole ten-millionths of a degree, about 1 cm. */
 const SCALE = 1e7;

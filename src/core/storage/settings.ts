@@ -22,5 +22,9 @@ export async function writeSetting<Name extends keyof Settings>(
   name: Name,
   value: Settings[Name],
 ) {
-  await sql.run('INSERT OR REPLACE INTO settings VALUES (?, ?)', name, value);
+  await sql.run(
+    'INSERT OR REPLACE INTO settings (name, value) VALUES (?, ?)',
+    name,
+    value,
+  );
 }

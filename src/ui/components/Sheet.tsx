@@ -10,7 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFormat} from '../hooks/useFormat';
 import {common} from '../lib/commonMessages';
 import {colors, MARGIN} from '../lib/theme';
-import {useAppNavigation} from '../navigation/useAppNavigation';
+import {useAppNavigation} from '../routes/useAppNavigation';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';

@@ -18,6 +18,6 @@ export function useBadgeName() {
   return (badge: Badge) =>
     t(
       m[badge.kind],
-      'goal' in badge ? {goal: badge.goal} : {place: nameOf(badge.place)},
+      'goal' in badge ? {goal: badge.goal} : {place: nameOf(badge.territory)},
     );
 }

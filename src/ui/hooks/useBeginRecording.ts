@@ -2,11 +2,8 @@ import {useMutation} from '@tanstack/react-query';
 import {obstacleIn} from '../../device/location/types';
 import {ensureRecordable} from '../../device/records/cleanUp';
 import {useServices} from '../contexts/services';
-import type {RecordingIntent, Routes} from '../navigation/routes';
-import {
-  useAppNavigation,
-  useOpenAboveTabs,
-} from '../navigation/useAppNavigation';
+import type {RecordingIntent, Routes} from '../routes/params';
+import {useAppNavigation, useOpenAboveTabs} from '../routes/useAppNavigation';
 
 /**
  * Starts or resumes recording, once location is in order, and opens Active Walk.

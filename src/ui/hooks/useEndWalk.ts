@@ -2,10 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {endWalk} from '../../device/records/deletion';
 import {useServices} from '../contexts/services';
 import {common} from '../lib/commonMessages';
-import {
-  useAppNavigation,
-  useOpenAboveTabs,
-} from '../navigation/useAppNavigation';
+import {useAppNavigation, useOpenAboveTabs} from '../routes/useAppNavigation';
 import {useFailureSheet} from './useFailureSheet';
 
 /** Ends the open walk and shows its summary. Home reports one that is not saved yet. */

@@ -1,6 +1,6 @@
 import type {MessageDescriptor} from 'react-intl';
 import {adviceOn} from '../lib/failureMessages';
-import {useAppNavigation} from '../navigation/useAppNavigation';
+import {useAppNavigation} from '../routes/useAppNavigation';
 import {useFormat} from './useFormat';
 
 /** Returns an `onError` that shows what failed, and what to do about it. */

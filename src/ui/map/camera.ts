@@ -57,9 +57,9 @@ function unproject(x: number, y: number, zoom: number): LonLat {
   return [(x / world - 0.5) * 360, (radians * 180) / Math.PI];
 }
 
-/** Where a place is on the map's surface. */
-export function toScreen(place: LonLat, {centre, zoom}: Camera, size: Size) {
-  const [x, y] = project(place, zoom);
+/** Where a point is on the map's surface. */
+export function toScreen(point: LonLat, {centre, zoom}: Camera, size: Size) {
+  const [x, y] = project(point, zoom);
   const [centreX, centreY] = project(centre, zoom);
   return {x: x - centreX + size.width / 2, y: y - centreY + size.height / 2};
 }

@@ -18,5 +18,5 @@ export type CanvasProps = {
   labels: Label[];
   isInteractive: boolean;
   onCameraChange: (camera: Camera, isByUser: boolean) => void;
-  onPress: (place: LonLat) => void;
+  onPress: (point: LonLat) => void;
 };

@@ -26,10 +26,10 @@ import {UnsavedMemoSheet} from '../screens/sheets/UnsavedMemoSheet';
 import {WalkDetailScreen, WalkSummaryScreen} from '../screens/Walk';
 import {PhotoScreen} from '../screens/Walk/PhotoScreen';
 import {guardScreen} from './guardScreen';
-import {Header} from './Header';
-import type {Routes} from './routes';
+import {Header} from '../components/Header';
+import type {Routes} from '../routes/params';
 import {Tabs} from './Tabs';
-import {titles} from './titles';
+import {titles} from '../routes/titles';
 import {useUnfinishedWork} from './useUnfinishedWork';
 
 const Stack = createNativeStackNavigator<Routes>();

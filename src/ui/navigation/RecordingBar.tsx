@@ -9,7 +9,7 @@ import {useActiveSeconds} from '../hooks/useActiveSeconds';
 import {useFormat} from '../hooks/useFormat';
 import {common} from '../lib/commonMessages';
 import {colors, MARGIN, pressed, TARGET} from '../lib/theme';
-import {useAppNavigation} from './useAppNavigation';
+import {useAppNavigation} from '../routes/useAppNavigation';
 
 const m = defineMessages({
   recording: {id: 'recordingBar.recording', defaultMessage: 'Recording'},

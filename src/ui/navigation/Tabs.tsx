@@ -19,10 +19,10 @@ import {SettingsScreen} from '../screens/Settings';
 import {ShopScreen} from '../screens/Shop';
 import {StatsScreen} from '../screens/Stats';
 import {guardTab} from './guardScreen';
-import {Header} from './Header';
+import {Header} from '../components/Header';
 import {RecordingBar} from './RecordingBar';
-import type {TabRoutes} from './routes';
-import {titles} from './titles';
+import type {TabRoutes} from '../routes/params';
+import {titles} from '../routes/titles';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

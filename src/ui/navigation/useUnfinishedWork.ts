@@ -5,7 +5,7 @@ import {addMissedPhotos} from '../../device/records/photos';
 import {useServices} from '../contexts/services';
 import {useRefreshRecords} from '../hooks/records/useRecords';
 import {usePhotoNews} from '../hooks/usePhotoNews';
-import type {Routes} from './routes';
+import type {Routes} from '../routes/params';
 
 /**
  * Props for the navigation container, which finish what the last run left undone.

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {roughMetres, type Place} from '../../geo';
+import {roughMetres, type GeoPoint} from '../../geo';
 import {GoodFix} from '../fix';
 import {MAX_ACCURACY_M, MAX_SPEED_MPS} from './limits';
 import {firstNoise, nextNoise, Noise, roamOf, strideOf} from './noise';
@@ -45,7 +45,7 @@ export const Trail = v.object({
 });
 export type Trail = v.InferOutput<typeof Trail>;
 
-export type DongAt = (place: Place) => string | null;
+export type DongAt = (point: GeoPoint) => string | null;
 
 export const stepsOf = ({steps, tip}: Trail) =>
   steps.at(-1)?.t === tip.t ? steps : [...steps, tip];

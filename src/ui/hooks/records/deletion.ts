@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {eraseAll, eraseWalk} from '../../../device/records/deletion';
 import {useServices} from '../../contexts/services';
 import {common} from '../../lib/commonMessages';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 import {useFailureSheet} from '../useFailureSheet';
 
 export function useDeleteWalk(walkId: string) {

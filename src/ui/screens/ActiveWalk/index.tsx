@@ -11,7 +11,7 @@ import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {MARGIN} from '../../lib/theme';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {CurrentDong} from './CurrentDong';
 import {LiveFigures} from './LiveFigures';
 import {LiveMap} from './LiveMap';

@@ -12,7 +12,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {EMPTY_ROUTE, extendRoute} from '../../lib/route';
 import {DongMap} from '../../map/DongMap';
 import {routeShot} from '../../map/shots';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {Remainder} from './Remainder';
 import {StopPicker} from './StopPicker';
 

@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import {useNames} from '../../hooks/useNames';
 import {useVisitText} from '../../hooks/useVisitText';
 import {colors} from '../../lib/theme';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 type Props = {
   dong: Dong;

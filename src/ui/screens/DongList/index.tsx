@@ -17,7 +17,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useNames} from '../../hooks/useNames';
 import {routeEnd} from '../../lib/route';
 import {MARGIN} from '../../lib/theme';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {DongRow} from './DongRow';
 import {createSearch, districtsOf, dongsOf, type Item} from './items';
 import {ListHeading} from './ListHeading';

@@ -7,7 +7,7 @@ import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
 import {useNames} from '../../hooks/useNames';
 import {colors} from '../../lib/theme';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 const m = defineMessages({
   newDongs: {id: 'home.newDongs', defaultMessage: '{count, number} new'},

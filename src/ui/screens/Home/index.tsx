@@ -10,7 +10,7 @@ import {useBeginRecording} from '../../hooks/useBeginRecording';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {MARGIN} from '../../lib/theme';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 import {NoWalks} from './NoWalks';
 import {Overview} from './Overview';
 import {WalkRow} from './WalkRow';

@@ -7,8 +7,8 @@ import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {common} from '../../lib/commonMessages';
 import {OverlayRow} from '../../map/MapOverlay';
 import {RecentreButton} from '../../map/RecentreButton';
-import {titles} from '../../navigation/titles';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {titles} from '../../routes/titles';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 const m = defineMessages({
   wholeCountry: {id: 'map.wholeCountry', defaultMessage: 'Whole country'},

@@ -9,7 +9,7 @@ import {useVisit} from '../../hooks/records/visits';
 import {useFormat} from '../../hooks/useFormat';
 import {TARGET} from '../../lib/theme';
 import {DongCard} from '../../map/DongCard';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 const m = defineMessages({
   openWalk: {id: 'dong.openWalk', defaultMessage: 'View that walk'},

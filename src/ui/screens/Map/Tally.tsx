@@ -11,7 +11,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {useNames} from '../../hooks/useNames';
 import {colors, floating, pressed} from '../../lib/theme';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 const m = defineMessages({
   hint: {

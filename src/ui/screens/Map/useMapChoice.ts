@@ -3,7 +3,7 @@ import type {Dong} from '../../../core/boundaries/pack';
 import {useServices} from '../../contexts/services';
 import type {Shot} from '../../map/camera';
 import {dongShot} from '../../map/shots';
-import type {MapParams} from '../../navigation/mapRoutes';
+import type {MapParams} from '../../routes/params';
 
 /** Where the walker has sent the map (null once they have dragged it), and the open card. */
 type Choice = {shot: Shot | null; dong?: Dong};

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {useFormat} from '../../hooks/useFormat';
-import type {TabProps} from '../../navigation/routes';
+import type {TabProps} from '../../routes/params';
 
 const m = defineMessages({
   deleteAll: {id: 'settings.deleteAll', defaultMessage: 'Delete all records'},

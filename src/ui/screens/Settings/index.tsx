@@ -6,7 +6,7 @@ import {StandInNotice} from '../../components/StandInNotice';
 import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
-import type {TabProps} from '../../navigation/routes';
+import type {TabProps} from '../../routes/params';
 import {DeleteAllSection} from './DeleteAllSection';
 import {ExportSection} from './ExportSection';
 import {ImportSection} from './ImportSection';

@@ -14,8 +14,8 @@ import {useAwards, useStanding, useStats} from '../../hooks/records/progress';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {colors} from '../../lib/theme';
-import {titles} from '../../navigation/titles';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {titles} from '../../routes/titles';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 import {DailyChart} from './DailyChart';
 import {PeriodSwitch} from './PeriodSwitch';
 

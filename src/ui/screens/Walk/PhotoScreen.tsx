@@ -5,8 +5,8 @@ import {Button} from '../../components/Button';
 import {Dock} from '../../components/Dock';
 import {useFormat} from '../../hooks/useFormat';
 import {colors} from '../../lib/theme';
-import type {ScreenProps} from '../../navigation/routes';
-import {titles} from '../../navigation/titles';
+import type {ScreenProps} from '../../routes/params';
+import {titles} from '../../routes/titles';
 
 const m = defineMessages({
   remove: {id: 'photo.remove', defaultMessage: 'Remove photo'},

@@ -14,7 +14,7 @@ import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {useFormat} from '../../hooks/useFormat';
 import {photoNews, usePhotoNews} from '../../hooks/usePhotoNews';
 import {colors, pressed} from '../../lib/theme';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 const m = defineMessages({
   title: {id: 'photos.title', defaultMessage: 'Photos'},

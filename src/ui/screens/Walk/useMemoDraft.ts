@@ -4,7 +4,7 @@ import {MAX_MEMO_LENGTH, memoLength} from '../../../core/storage/walks';
 import {useSaveMemo, useWalk} from '../../hooks/records/walks';
 import {useFormat} from '../../hooks/useFormat';
 import {adviceOn} from '../../lib/failureMessages';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../routes/useAppNavigation';
 
 export type MemoDraft = ReturnType<typeof useMemoDraft>;
 

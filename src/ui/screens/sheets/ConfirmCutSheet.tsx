@@ -2,7 +2,7 @@ import {defineMessages} from 'react-intl';
 import {useCutWalk} from '../../hooks/records/cut';
 import {useFailureSheet} from '../../hooks/useFailureSheet';
 import {common} from '../../lib/commonMessages';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {DeleteSheet} from './DeleteSheet';
 
 const m = defineMessages({

@@ -5,7 +5,7 @@ import {Sheet} from '../../components/Sheet';
 import {useDeleteAll} from '../../hooks/records/deletion';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {DeleteSheet} from './DeleteSheet';
 
 const first = defineMessages({

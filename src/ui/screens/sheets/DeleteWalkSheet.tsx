@@ -1,6 +1,6 @@
 import {defineMessages} from 'react-intl';
 import {useDeleteWalk} from '../../hooks/records/deletion';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {DeleteSheet} from './DeleteSheet';
 
 const m = defineMessages({

@@ -17,7 +17,7 @@ const m = defineMessages({
   discard: {id: 'endWalk.discard', defaultMessage: 'Discard walk'},
 });
 
-export type Ending = NonNullable<ReturnType<typeof useEnding>>;
+type Ending = NonNullable<ReturnType<typeof useEnding>>;
 
 /**
  * The ways in which the open walk can end; null while they are being read. They

@@ -1,7 +1,7 @@
 import {defineMessages} from 'react-intl';
 import {Sheet} from '../../components/Sheet';
 import {useFormat} from '../../hooks/useFormat';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {EndButtons, useEnding} from './EndButtons';
 
 const m = defineMessages({

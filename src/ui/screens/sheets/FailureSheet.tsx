@@ -1,7 +1,7 @@
 import {Sheet} from '../../components/Sheet';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 
 export function FailureSheet({route}: ScreenProps<'Failure'>) {
   const {t} = useFormat();

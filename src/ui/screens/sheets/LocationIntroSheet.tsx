@@ -4,7 +4,7 @@ import {Sheet} from '../../components/Sheet';
 import {useBeginRecording} from '../../hooks/useBeginRecording';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 
 const m = defineMessages({
   title: {

@@ -5,7 +5,7 @@ import {useServices} from '../../contexts/services';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
 import {locationProblems} from '../../lib/locationMessages';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 
 const m = defineMessages({
   needed: {id: 'locationProblem.title', defaultMessage: 'Location is needed'},

@@ -6,8 +6,8 @@ import {useLiveWalk} from '../../contexts/liveWalk';
 import {useBeginRecording} from '../../hooks/useBeginRecording';
 import {useFormat} from '../../hooks/useFormat';
 import {common} from '../../lib/commonMessages';
-import type {ScreenProps} from '../../navigation/routes';
-import {useOpenAboveTabs} from '../../navigation/useAppNavigation';
+import type {ScreenProps} from '../../routes/params';
+import {useOpenAboveTabs} from '../../routes/useAppNavigation';
 import {EndButtons, useEnding} from './EndButtons';
 
 const m = defineMessages({

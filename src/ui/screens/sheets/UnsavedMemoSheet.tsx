@@ -2,7 +2,7 @@ import {defineMessages} from 'react-intl';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useFormat} from '../../hooks/useFormat';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 
 const m = defineMessages({
   title: {id: 'unsavedMemo.title', defaultMessage: 'This memo is not saved'},

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {RoundButton} from '../components/RoundButton';
-import {Text} from '../components/Text';
+import {RoundButton} from './RoundButton';
+import {Text} from './Text';
 import {useFormat} from '../hooks/useFormat';
 import {colors, MARGIN, TARGET} from '../lib/theme';
-import {titles} from './titles';
+import {titles} from '../routes/titles';
 
 type Props = {title?: string; onBack?: () => void; action?: ReactNode};
 

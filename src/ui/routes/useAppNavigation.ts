@@ -4,7 +4,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {Routes} from './routes';
+import type {Routes} from './params';
 
 export const useAppNavigation = () =>
   useNavigation<NativeStackNavigationProp<Routes>>();

@@ -7,9 +7,11 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Cut} from '../../core/progress/cut';
 import type {Photo} from '../../core/storage/photos';
 import type {LocationObstacle} from '../../device/location/types';
-import type {DongListParams, MapParams} from './mapRoutes';
 
 export type RecordingIntent = 'start' | 'resume';
+
+/** The code of a dong to go to. */
+export type MapParams = {dong: string} | undefined;
 
 export type TabRoutes = {
   Home: undefined;
@@ -26,7 +28,8 @@ export type Routes = {
   WalkDetail: {walkId: string};
   CutWalk: {walkId: string};
   Photo: {walkId: string; photo: Photo & {uri: string}};
-  DongList: DongListParams;
+  /** With the code of a province or district. Without one, the whole country. */
+  DongList: {territory?: string} | undefined;
   ShareCard: undefined;
   Badges: undefined;
 
