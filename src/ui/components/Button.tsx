@@ -60,7 +60,7 @@ const KINDS = {
 const styles = StyleSheet.create({
   button: {
     minHeight: 56,
-    paddingHorizontal: 20,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: 28,
     flexDirection: 'row',
