@@ -10,7 +10,6 @@ CREATE TABLE walks (
     distance_m REAL NOT NULL DEFAULT 0,
     active_ms INTEGER NOT NULL DEFAULT 0 CHECK (active_ms >= 0),
     edition TEXT NOT NULL,
-    checkpoint TEXT,
     memo TEXT NOT NULL DEFAULT ''
   , is_held INTEGER NOT NULL DEFAULT 0);
 CREATE UNIQUE INDEX one_open_walk ON walks ((1)) WHERE state <> 'ended';
@@ -58,6 +57,10 @@ CREATE TABLE badges (
     earned_at INTEGER NOT NULL
   ) WITHOUT ROWID;
 CREATE TABLE settings (name TEXT PRIMARY KEY, value NOT NULL) WITHOUT ROWID;
+CREATE TABLE checkpoints (
+    walk INTEGER PRIMARY KEY REFERENCES walks ON DELETE CASCADE,
+    json TEXT NOT NULL
+  );
 CREATE INDEX walks_by_time ON walks (started_at, id);
 CREATE TABLE walk_days (
     walk INTEGER NOT NULL REFERENCES walks ON DELETE CASCADE,
@@ -68,8 +71,8 @@ CREATE TABLE walk_days (
     PRIMARY KEY (walk, day)
   ) WITHOUT ROWID;
 CREATE INDEX days_by_date ON walk_days (day);
-INSERT INTO walks VALUES (1, '7d9ed99c-7eee-46a8-8880-5c92431342c5', 'ended', 1778634000000, '2026-05-13T10:00', 1778720410000, 1778720410000, 45.00201155120702, 30000, 'stand-in', null, '이틀 산책 🌸', 0);
-INSERT INTO walks VALUES (2, 'f1e4319e-0c4f-4521-a5d2-d6185f478ee9', 'recording', 1778806800000, '2026-05-15T10:00', null, 1778806830000, 45.002011549949614, 30000, 'stand-in', '{"version":2,"edition":"stand-in","heardAt":1778806830000,"longestSilenceMs":30000,"timeline":{"now":1778806830000,"skewMs":0,"doubtMs":0},"intake":{"newestAt":1778806830000,"lastKept":{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5},"offsetMs":0,"backdated":null},"track":{"trail":{"steps":[{"t":1778806800000,"lon":126.705,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806810000,"lon":126.7051695,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806820000,"lon":126.7053391,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false}],"tip":{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},"beforeTip":{"t":1778806820000,"lon":126.7053391,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},"witness":null,"noise":{"accuracyM":5,"wobbleM":0},"paceMps":0.985535378431657},"needsProof":false,"settledUntil":1778806799999,"lastSettled":null,"openedAt":1778806800000}}', '', 0);
+INSERT INTO walks VALUES (1, 'd28c725e-d58d-49b7-ba00-9ca260146811', 'ended', 1778634000000, '2026-05-13T10:00', 1778720410000, 1778720410000, 45.00201155120702, 30000, 'stand-in', '이틀 산책 🌸', 0);
+INSERT INTO walks VALUES (2, '395ec6ac-5449-4ee0-9f49-0b59ff71b6ef', 'recording', 1778806800000, '2026-05-15T10:00', null, 1778806830000, 45.002011549949614, 30000, 'stand-in', '', 0);
 INSERT INTO points VALUES (1, 1778634000000, 372750000, 1266897467, 5, 1, 0, '9000000001');
 INSERT INTO points VALUES (1, 1778634010000, 372750000, 1266899163, 5, 1, 0, '9000000001');
 INSERT INTO points VALUES (1, 1778634020000, 372750000, 1266900858, 5, 1, 0, '9000000002');
@@ -89,6 +92,7 @@ INSERT INTO visits VALUES ('9000000003', 2, 1778806800000, 0, 1);
 INSERT INTO photos VALUES ('p1', 1, 'p1.jpg', 1778720410000);
 INSERT INTO badges VALUES ('province:81', 1778720410000);
 INSERT INTO settings VALUES ('edition', 'stand-in');
+INSERT INTO checkpoints VALUES (2, '{"version":2,"edition":"stand-in","heardAt":1778806830000,"longestSilenceMs":30000,"timeline":{"now":1778806830000,"skewMs":0,"doubtMs":0},"intake":{"newestAt":1778806830000,"lastKept":{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5},"offsetMs":0,"backdated":null},"track":{"trail":{"steps":[{"t":1778806800000,"lon":126.705,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806810000,"lon":126.7051695,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806820000,"lon":126.7053391,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false}],"tip":{"t":1778806830000,"lon":126.7055086,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},"beforeTip":{"t":1778806820000,"lon":126.7053391,"lat":37.275,"accuracyM":5,"dongCode":"9000000003","strideM":8,"roamM":20,"isJump":false},"witness":null,"noise":{"accuracyM":5,"wobbleM":0},"paceMps":0.985535378431657},"needsProof":false,"settledUntil":1778806799999,"lastSettled":null,"openedAt":1778806800000}}');
 INSERT INTO walk_days VALUES (1, '2026-05-13', 30.004290437892287, 20, '["9000000001","9000000002"]');
 INSERT INTO walk_days VALUES (1, '2026-05-14', 14.997721113314732, 10, '["9000000002"]');
 PRAGMA user_version = 2;

@@ -40,7 +40,8 @@ export async function restoreWalk(
 ): Promise<{walk: OpenWalk; repair?: Change} | null> {
   const [row] = await sql.query<Row>(
     `SELECT key, id, iif(is_held, 'held', state) AS state, started_at AS startedAt,
-       active_ms AS activeMs, distance_m AS distanceM, checkpoint,
+       active_ms AS activeMs, distance_m AS distanceM,
+       (SELECT json FROM checkpoints WHERE walk = key) AS checkpoint,
        coalesce(
          (SELECT from_at FROM pauses WHERE walk = key AND to_at IS NULL), updated_at
        ) AS aliveAt,

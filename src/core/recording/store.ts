@@ -156,12 +156,21 @@ async function storeState(sql: Sql, {before, walk}: Change) {
 
 async function storeTotals(sql: Sql, walk: OpenWalk, edition: string) {
   await sql.run(
-    `UPDATE walks SET distance_m = ?, active_ms = ?, checkpoint = ?,
-       updated_at = max(updated_at, ?) WHERE key = ?`,
+    `UPDATE walks SET distance_m = ?, active_ms = ?, updated_at = max(updated_at, ?)
+     WHERE key = ?`,
     lastMark(walk.ruling)?.distanceM ?? 0,
     walk.activeMs,
-    walk.state === 'ended' ? null : writeCheckpoint(walk, edition),
     walk.timeline.now,
     walk.key,
   );
+  if (walk.state === 'ended') {
+    await sql.run('DELETE FROM checkpoints WHERE walk = ?', walk.key);
+  } else {
+    await sql.run(
+      `INSERT INTO checkpoints (walk, json) VALUES (?, ?)
+       ON CONFLICT DO UPDATE SET json = excluded.json`,
+      walk.key,
+      writeCheckpoint(walk, edition),
+    );
+  }
 }

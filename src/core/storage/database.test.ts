@@ -45,3 +45,14 @@ test('a memo stays text, in SQL and in the export', async () => {
   ).rejects.toThrow('1000');
   expect((await exported()).walks[0].memo).toBe(memo);
 });
+
+test('recording leaves the table of walks densely packed', async () => {
+  const {walk, rows} = await openRecords();
+  for (let day = 0; day < 60; day++) {
+    await walk(stroll(cell(1), T0 + day * 86_400_000, 20));
+  }
+  const [{pages}] = await rows(
+    `SELECT count(*) AS pages FROM dbstat WHERE name = 'walks'`,
+  );
+  expect(pages).toBeLessThan(5);
+});

@@ -77,6 +77,12 @@ const MIGRATIONS = [
   ALTER TABLE walks ADD COLUMN is_held INTEGER NOT NULL DEFAULT 0;
   UPDATE walks SET is_held = 1 WHERE state = 'paused'
     AND iif(json_valid(checkpoint), checkpoint ->> 'interrupted', 0);
+  ALTER TABLE walks DROP COLUMN checkpoint;
+  -- Apart, since a row that swells and shrinks leaves its table's pages nearly empty.
+  CREATE TABLE checkpoints (
+    walk INTEGER PRIMARY KEY REFERENCES walks ON DELETE CASCADE,
+    json TEXT NOT NULL
+  );
   ALTER TABLE visits ADD COLUMN is_sure INTEGER NOT NULL DEFAULT 1;
 
   CREATE INDEX walks_by_time ON walks (started_at, id);
