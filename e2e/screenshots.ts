@@ -33,6 +33,8 @@ for (const locale of ['en', 'ko']) {
       contextOptions: {reducedMotion: 'reduce'},
     });
 
+    test.slow();
+
     for (const visit of [visitEveryScreen, visitRecordScreens]) {
       test(visit.name, ({app}) =>
         visit(app, name => shoot(app, `${locale}/${name}`)),
@@ -48,7 +50,6 @@ for (const locale of ['en', 'ko']) {
     for (const count of [5, 60, 260, allDongs.length]) {
       for (const viewport of count > 260 ? PHONES.slice(0, 1) : PHONES) {
         test(`${count} dongs at ${viewport.width} pt`, async ({app, page}) => {
-          test.slow();
           await page.setViewportSize(viewport);
           const prefix = `${locale}-maps/${count}-${viewport.width}`;
           await visitMapViews(app, count, name =>
