@@ -1,6 +1,4 @@
-import type {GeoPoint} from '../../src/core/geo';
-
-const METRES_PER_DEGREE = 111_195;
+import {METRES_PER_DEGREE, type GeoPoint} from '../../src/core/geo';
 
 export function offset(from: GeoPoint, eastM: number, northM = 0): GeoPoint {
   const shrink = Math.cos((from.lat * Math.PI) / 180);

@@ -2,10 +2,11 @@ import type {Boundaries, District, Province} from '../boundaries/pack';
 import {markDone} from '../storage/chores';
 import type {Sql} from '../storage/database';
 import {WALK_ORDER} from '../storage/walks';
+import {overHalfOf} from './coverage';
 
 const DONG_MILESTONES = [10, 50, 100, 200, 500];
 const DISTANCE_MILESTONES_KM = [10, 50, 100];
-const STREAK_DAYS = 7;
+export const STREAK_DAYS = 7;
 
 export type Badge =
   | {kind: 'dongs' | 'distance' | 'streak'; goal: number}
@@ -83,7 +84,7 @@ async function awardForPlaces(sql: Sql, boundaries: Boundaries, award: Award) {
     counts.set(territory, count);
     if (count === 1)
       award({kind: 'province', territory: territory.province}, at);
-    if (count * 2 > territory.dongCount) award({kind: 'half', territory}, at);
+    if (count >= overHalfOf(territory)) award({kind: 'half', territory}, at);
     if (count === territory.dongCount) award({kind: 'complete', territory}, at);
   }
 }

@@ -10,6 +10,10 @@ export type Coverage = {
   isGap: (dong: Dong) => boolean;
 };
 
+/** The fewest dongs that are strictly over half of a district or province. */
+export const overHalfOf = ({dongCount}: Territory) =>
+  Math.floor(dongCount / 2) + 1;
+
 export function toCoverage(boundaries: Boundaries, codes: string[]): Coverage {
   const dongs = new Set<Dong>();
   const byDistrict = boundaries.districts.map(() => 0);
@@ -29,6 +33,6 @@ export function toCoverage(boundaries: Boundaries, codes: string[]): Coverage {
     countIn,
     isFinished: territory => countIn(territory) === territory.dongCount,
     isGap: dong =>
-      !dongs.has(dong) && countIn(dong.district) * 2 > dong.district.dongCount,
+      !dongs.has(dong) && countIn(dong.district) >= overHalfOf(dong.district),
   };
 }

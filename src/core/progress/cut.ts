@@ -1,8 +1,7 @@
 import type {Boundaries} from '../boundaries/pack';
-import {metresBetween} from '../geo';
 import type {Sql} from '../storage/database';
 import {readPauses, replacePauses, type Pause} from '../storage/pauses';
-import {readAccepted, type TrackPoint} from '../storage/points';
+import {metresAdded, readAccepted, type TrackPoint} from '../storage/points';
 import {readWalkSpan, type WalkSpan} from '../storage/walks';
 import {finishWalk} from './finish';
 
@@ -67,12 +66,10 @@ export function planCut({walk, pauses, route}: Uncut, cut: Cut): Uncut {
 }
 
 const lengthOf = (route: TrackPoint[]) =>
-  route.reduce((metres, point, index) => {
-    const before = route[index - 1];
-    return before?.segment === point.segment
-      ? metres + metresBetween(before, point)
-      : metres;
-  }, 0);
+  route.reduce(
+    (metres, point, index) => metres + metresAdded(route[index - 1], point),
+    0,
+  );
 
 /** Erases a span of an ended walk. Call this inside a transaction. */
 export async function cutWalk(

@@ -1,9 +1,12 @@
-import {metresBetween} from '../geo';
-import type {TrackPoint} from '../storage/points';
+import {metresAdded, type TrackPoint} from '../storage/points';
 import type {Pause} from '../storage/pauses';
 import type {WalkSpan} from '../storage/walks';
 
 const DAY_MS = 86_400_000;
+
+/** Days since the epoch, by a wall clock that is this far ahead of UTC. */
+export const dayNumber = (at: number, utcOffsetMs: number) =>
+  Math.floor((at + utcOffsetMs) / DAY_MS);
 
 /** What was walked on one local day. `day` is a calendar date, `yyyy-MM-dd`. */
 export type WalkDay = {
@@ -28,9 +31,7 @@ export function splitByDay(
     {metres: number; ms: number; dongs: Set<string>}
   >();
   const dayOf = (at: number) =>
-    Math.floor(
-      (Math.min(endedAt, Math.max(startedAt, at)) + utcOffsetMs) / DAY_MS,
-    );
+    dayNumber(Math.min(endedAt, Math.max(startedAt, at)), utcOffsetMs);
   function shareOf(day: number) {
     const share = shares.get(day) ?? {
       metres: 0,
@@ -45,11 +46,8 @@ export function splitByDay(
   const isOneDay = dayOf(startedAt) === dayOf(endedAt);
   route.forEach((point, index) => {
     const share = isOneDay ? first : shareOf(dayOf(point.t));
-    const before = route[index - 1];
     if (point.dongCode) share.dongs.add(point.dongCode);
-    if (!isOneDay && before?.segment === point.segment) {
-      share.metres += metresBetween(before, point);
-    }
+    if (!isOneDay) share.metres += metresAdded(route[index - 1], point);
   });
 
   let at = startedAt;

@@ -1,8 +1,8 @@
 import {subDays} from 'date-fns/subDays';
 import type {Boundaries} from '../boundaries/pack';
 import type {Sql} from '../storage/database';
-import {SELECT_WALKED_DAYS, type Badge} from './badges';
-import {toCoverage, type Coverage} from './coverage';
+import {SELECT_WALKED_DAYS, STREAK_DAYS, type Badge} from './badges';
+import {overHalfOf, toCoverage, type Coverage} from './coverage';
 import {localDay} from './stats';
 
 /** What the ended walks amount to, in the terms that badges ask for. */
@@ -24,7 +24,7 @@ export async function readStanding(
     'SELECT total(distance_m) AS metres FROM walk_days',
   );
   const days = await sql.query<{day: string}>(
-    `${SELECT_WALKED_DAYS} ORDER BY day DESC LIMIT 8`,
+    `${SELECT_WALKED_DAYS} ORDER BY day DESC LIMIT ${STREAK_DAYS + 1}`,
   );
 
   // A streak is still alive if its last day was yesterday.
@@ -59,11 +59,7 @@ export function shortfallOf(
     case 'province':
       return 1 - coverage.countIn(badge.territory);
     case 'half':
-      return (
-        Math.floor(badge.territory.dongCount / 2) +
-        1 -
-        coverage.countIn(badge.territory)
-      );
+      return overHalfOf(badge.territory) - coverage.countIn(badge.territory);
     case 'complete':
       return badge.territory.dongCount - coverage.countIn(badge.territory);
   }

@@ -1,4 +1,4 @@
-import type {GeoPoint} from '../geo';
+import {metresBetween, type GeoPoint} from '../geo';
 import type {Sql} from './database';
 
 export type TrackPoint = GeoPoint & {
@@ -10,6 +10,12 @@ export type TrackPoint = GeoPoint & {
 };
 
 export type RoutePoint = GeoPoint & {segment: number};
+
+/** What a point adds to its walk's distance: nothing, if it opens a segment. */
+export const metresAdded = (
+  before: RoutePoint | undefined,
+  point: RoutePoint,
+) => (before?.segment === point.segment ? metresBetween(before, point) : 0);
 
 /** Coordinates are stored as whole ten-millionths of a degree, about 1 cm. */
 const SCALE = 1e7;

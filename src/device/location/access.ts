@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import {AppState, Linking, PermissionsAndroid, Platform} from 'react-native';
+import {isInFront} from '../clock';
 import {notes} from '../notes';
 import {obstacleIn, type LocationAccess, type LocationStatus} from './types';
 
@@ -52,7 +53,7 @@ async function request(): Promise<LocationStatus> {
 
 function inFront(): Promise<void> {
   return new Promise(resolve => {
-    if (AppState.currentState === 'active') return resolve();
+    if (isInFront()) return resolve();
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') return;
       subscription.remove();

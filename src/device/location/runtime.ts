@@ -1,4 +1,5 @@
 import {AppState, Platform} from 'react-native';
+import {isInFront} from '../clock';
 import {isUpdating} from './source';
 
 /**
@@ -8,8 +9,7 @@ import {isUpdating} from './source';
  */
 export function createRuntimeKeeper() {
   // A runtime that has had a screen is never destroyed for being idle.
-  let isAtRisk =
-    Platform.OS === 'android' && AppState.currentState !== 'active';
+  let isAtRisk = Platform.OS === 'android' && !isInFront();
   let endPendingCall: (() => void) | undefined;
 
   function letGo() {

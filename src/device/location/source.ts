@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 import {defineMessages} from 'react-intl';
-import {AppState, Platform} from 'react-native';
+import {Platform} from 'react-native';
 import type {FixSource} from '../../core/recording/fix';
+import {isInFront} from '../clock';
 import {phoneIntl} from '../intl';
 import {notes} from '../notes';
 
@@ -48,8 +49,7 @@ async function start() {
  * allows only while the app is in front.
  */
 async function bindService() {
-  if (!notes.read('mayHaveService') || AppState.currentState !== 'active')
-    return;
+  if (!notes.read('mayHaveService') || !isInFront()) return;
   await start();
   notes.remove('mayHaveService');
 }

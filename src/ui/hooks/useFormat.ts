@@ -1,4 +1,5 @@
 import {useIntl, type MessageDescriptor} from 'react-intl';
+import {dayNumber} from '../../core/progress/days';
 import {localDay} from '../../core/progress/stats';
 import {wallClockAt, type WalkSpan} from '../../core/storage/walks';
 
@@ -46,7 +47,7 @@ export function useFormat() {
     time: (at: number) => wallClock(wallClockAt(at), TIME),
     /** To the second, by the wall clock of a walk. On a later day, with the date. */
     exactTime: (at: number, {startedAt, utcOffsetMs}: WalkSpan) => {
-      const dayOf = (time: number) => Math.floor((time + utcOffsetMs) / DAY_MS);
+      const dayOf = (time: number) => dayNumber(time, utcOffsetMs);
       return intl.formatDate(at + utcOffsetMs, {
         ...(dayOf(at) !== dayOf(startedAt) && {month: 'short', day: 'numeric'}),
         ...TIME,
@@ -61,7 +62,6 @@ export function useFormat() {
 
 const DATE = {year: 'numeric', month: 'short', day: 'numeric'} as const;
 const TIME = {hour: 'numeric', minute: '2-digit'} as const;
-const DAY_MS = 86_400_000;
 
 /** h:mm:ss */
 function duration(seconds: number): string {
